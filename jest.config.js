@@ -1,0 +1,53 @@
+const untranspiledPackages = [
+  '(jest-)?react-native.*',
+  '@react-native.*',
+  '@react-navigation',
+  'expo.*',
+  '@expo.*',
+  '@gorhom',
+  '@noble',
+  '@shopify',
+  'emoji-regex',
+  'linkify-it',
+  'lucide-react-native',
+  'mime',
+  'p-limit',
+  'standard-navigation',
+  'uc.micro',
+  'yocto-queue',
+];
+
+const sharedOptions = {
+  roots: ['<rootDir>/apps/mobile', '<rootDir>/libs', '<rootDir>/dev'],
+  transformIgnorePatterns: [
+    `/node_modules/(?!(${untranspiledPackages.join('|')})/)`,
+  ],
+};
+
+function createPlatformProject(platform) {
+  return {
+    ...sharedOptions,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    resolver: 'react-native-reanimated/jest/resolver',
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/dev/testing/setupNativeMocks.ts'],
+    testMatch: ['**/*.test.tsx', '**/src/device/**/*.test.ts'],
+    transform: { '\\.mjs$': 'babel-jest' },
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...sharedOptions,
+      displayName: 'node',
+      testEnvironment: 'node',
+      testMatch: ['**/*.test.ts', '!**/src/device/**'],
+      transform: { '\\.m?[jt]sx?$': 'babel-jest' },
+    },
+    createPlatformProject('android'),
+    createPlatformProject('ios'),
+  ],
+};
