@@ -1,0 +1,5 @@
+export type Unsubscribe = () => void;
+
+export type Subscribe<Value = void> = (
+  listener: (value: Value) => void
+) => Unsubscribe;

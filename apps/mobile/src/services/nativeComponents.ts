@@ -1,0 +1,31 @@
+import type { StyleProp, ViewStyle } from 'react-native';
+
+import type { InputItem } from '../models/inputItem';
+import type { KeyCombination } from '../models/keyCombination';
+import type { IncomingItems } from './shareService';
+
+/** Mount one `KeyListener`. It does not report a modifier key on its own. */
+export interface KeyListenerProps {
+  onKeyPress: (combination: KeyCombination) => void;
+}
+
+/**
+ * `SystemDropView` accepts drags from other apps. It has no children because
+ * Android would swallow their touches: lay it behind the target.
+ */
+export interface SystemDropViewProps {
+  onDrop: (incoming: IncomingItems) => void;
+  onHoverChange: (isHovering: boolean) => void;
+  style: StyleProp<ViewStyle>;
+  testID?: string;
+}
+
+/**
+ * `SystemDragView` starts a drag of `item` into other apps on a long press. It
+ * draws nothing: lay it over the handle's icon.
+ */
+export interface SystemDragViewProps {
+  item: InputItem;
+  style: StyleProp<ViewStyle>;
+  testID?: string;
+}

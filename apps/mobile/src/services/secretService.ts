@@ -1,0 +1,6 @@
+/** Wraps the keychain. Keys hold only letters, digits, `.`, `-` and `_`. */
+export interface SecretService {
+  getSecret(key: string): Promise<string | null>;
+  setSecret(key: string, value: string): Promise<void>;
+  deleteSecret(key: string): Promise<void>;
+}
