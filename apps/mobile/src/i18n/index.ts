@@ -4,6 +4,7 @@ import actions from './en/actions.json';
 import backup from './en/backup.json';
 import common from './en/common.json';
 import destinations from './en/destinations.json';
+import device from './en/device.json';
 import editor from './en/editor.json';
 import errors from './en/errors.json';
 import grid from './en/grid.json';
@@ -22,6 +23,7 @@ const translation = {
   backup,
   common,
   destinations,
+  device,
   editor,
   errors,
   grid,
