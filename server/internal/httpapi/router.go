@@ -12,20 +12,26 @@ import (
 
 	"tiledrop/server/internal/api"
 	"tiledrop/server/internal/config"
+	"tiledrop/server/internal/images"
+	"tiledrop/server/internal/links"
 	"tiledrop/server/internal/ratelimit"
+	"tiledrop/server/internal/relay"
 )
 
 // Dependencies holds what the routes call.
 type Dependencies struct {
 	Logger   *slog.Logger
 	Database Pinger
+	Links    *links.Service
+	Images   *images.Service
+	Relay    *relay.Service
 }
 
 // handlers implements api.ServerInterface.
 type handlers struct {
-	api.ServerInterface
 	Dependencies
-	settings config.Config
+	settings     config.Config
+	failedLogins *ratelimit.Limiter
 }
 
 func init() {
@@ -50,15 +56,21 @@ func NewRouter(settings config.Config, dependencies Dependencies) (http.Handler,
 	router.Use(
 		limitWriteRate(ratelimit.NewLimiter(settings.RateLimitPerMinute, time.Minute, time.Now)),
 		validateIdempotencyKey,
-		limitConcurrentUploads(ratelimit.NewSemaphore(settings.MaxConcurrentUploads)),
+		limitConcurrency(settings.MaxConcurrentUploads, "/v1/images", "/v1/uploads/s3", "/v1/uploads/sftp"),
+		limitConcurrency(maxConcurrentDownloads, "/i/:name"),
 	)
 
-	routes := &handlers{Dependencies: dependencies, settings: settings}
+	routes := &handlers{Dependencies: dependencies, settings: settings, failedLogins: newFailedLoginLimiter()}
 	api.RegisterHandlersWithOptions(router, routes, api.GinServerOptions{
 		ErrorHandler: func(c *gin.Context, err error, status int) {
 			writeError(c, status, api.ErrorCodeInvalidRequest, err.Error())
 		},
 	})
+	// Link previews and checkers send HEAD, which Gin does not derive from GET.
+	router.HEAD("/healthz", routes.GetHealth)
+	router.HEAD("/:code", func(c *gin.Context) { routes.FollowLink(c, c.Param("code")) })
+	router.HEAD("/i/:name", func(c *gin.Context) { routes.GetImage(c, c.Param("name")) })
+	router.NoRoute(handleUnknownRoute)
 	return router, nil
 }
 
