@@ -18,9 +18,10 @@ const (
 
 	ipv6SubscriberPrefixBits = 64
 	busyRetryDelay           = 5 * time.Second
-)
 
-var uploadRoutes = []string{"/v1/images", "/v1/uploads/s3", "/v1/uploads/sftp"}
+	// maxConcurrentDownloads bounds memory: each download may hold one chunk.
+	maxConcurrentDownloads = 1024
+)
 
 // getClientID returns the key under which a client is limited: its IPv4
 // address, or its IPv6 network, because one subscriber holds a whole /64.
@@ -49,9 +50,11 @@ func limitWriteRate(limiter *ratelimit.Limiter) gin.HandlerFunc {
 	}
 }
 
-func limitConcurrentUploads(semaphore *ratelimit.Semaphore) gin.HandlerFunc {
+// limitConcurrency lets routes share maxCount requests at a time.
+func limitConcurrency(maxCount int, routes ...string) gin.HandlerFunc {
+	semaphore := ratelimit.NewSemaphore(maxCount)
 	return func(c *gin.Context) {
-		if !slices.Contains(uploadRoutes, c.FullPath()) {
+		if !slices.Contains(routes, c.FullPath()) {
 			return
 		}
 		clientID := getClientID(c)

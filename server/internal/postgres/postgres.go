@@ -4,6 +4,7 @@ package postgres
 import (
 	"context"
 	"fmt"
+	"strings"
 	"time"
 
 	"github.com/jackc/pgx/v5/pgxpool"
@@ -16,6 +17,7 @@ import (
 
 const (
 	defaultConnectTimeout = 5 * time.Second
+	defaultMaxConnections = 16
 
 	migrationLockIntervalSeconds = 1
 	migrationLockAttemptCount    = 300
@@ -30,6 +32,9 @@ func Open(ctx context.Context, databaseURL string) (*pgxpool.Pool, error) {
 	target := poolConfig.ConnConfig
 	if target.ConnectTimeout == 0 {
 		target.ConnectTimeout = defaultConnectTimeout
+	}
+	if !strings.Contains(databaseURL, "pool_max_conns") {
+		poolConfig.MaxConns = defaultMaxConnections
 	}
 	pool, err := pgxpool.NewWithConfig(ctx, poolConfig)
 	if err != nil {

@@ -1,0 +1,119 @@
+package postgres
+
+import (
+	"bytes"
+	"context"
+	"errors"
+	"fmt"
+
+	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgtype"
+	"github.com/jackc/pgx/v5/pgxpool"
+
+	"tiledrop/server/internal/links"
+	"tiledrop/server/internal/resource"
+)
+
+const (
+	insertWorkerCount = 2
+	lookupWorkerCount = 2
+)
+
+// LinkStore implements links.Store.
+type LinkStore struct {
+	pool    *pgxpool.Pool
+	inserts *batcher[links.Link, bool]
+	lookups *batcher[string, pgtype.Text]
+}
+
+// NewLinkStore returns a LinkStore, which the caller closes.
+func NewLinkStore(pool *pgxpool.Pool) *LinkStore {
+	store := &LinkStore{pool: pool}
+	store.inserts = startBatcher(insertWorkerCount, store.insertLinks)
+	store.lookups = startBatcher(lookupWorkerCount, store.findTargetURLs)
+	return store
+}
+
+// Close stops the store's goroutines. No call may be running or follow.
+func (s *LinkStore) Close() {
+	s.inserts.close()
+	s.lookups.close()
+}
+
+// InsertLink commits link, or returns false if its code is in use.
+func (s *LinkStore) InsertLink(ctx context.Context, link links.Link) (bool, error) {
+	isInserted, err := s.inserts.submit(ctx, link)
+	return isInserted, wrapQueryError("insert link", err)
+}
+
+func (s *LinkStore) insertLinks(ctx context.Context, batch []links.Link) ([]bool, error) {
+	codes, targetURLs, digests := make([]string, len(batch)), make([]string, len(batch)), make([][]byte, len(batch))
+	for index, link := range batch {
+		codes[index], targetURLs[index], digests[index] = link.Code, link.TargetURL, link.DeleteTokenDigest
+	}
+	// The order keeps two batches with the same codes from deadlocking.
+	rows, _ := s.pool.Query(ctx, `
+		INSERT INTO links (code, target_url, delete_token_digest)
+		SELECT * FROM unnest($1::text[], $2::text[], $3::bytea[]) ORDER BY 1
+		ON CONFLICT (code) DO NOTHING
+		RETURNING code, delete_token_digest`, codes, targetURLs, digests)
+	insertedDigests := make(map[string][]byte, len(batch))
+	var code string
+	var digest []byte
+	_, err := pgx.ForEachRow(rows, []any{&code, &digest}, func() error {
+		insertedDigests[code] = digest
+		return nil
+	})
+	// The digest tells apart two links of this batch that have the same code.
+	isInserted := make([]bool, len(batch))
+	for index, link := range batch {
+		isInserted[index] = bytes.Equal(insertedDigests[link.Code], link.DeleteTokenDigest)
+	}
+	return isInserted, err
+}
+
+// FindTargetURL returns the target of a link that is not deleted.
+func (s *LinkStore) FindTargetURL(ctx context.Context, code string) (string, error) {
+	targetURL, err := s.lookups.submit(ctx, code)
+	if err == nil && !targetURL.Valid {
+		return "", resource.ErrNotFound
+	}
+	return targetURL.String, wrapQueryError("select link target", err)
+}
+
+func (s *LinkStore) findTargetURLs(ctx context.Context, codes []string) ([]pgtype.Text, error) {
+	rows, _ := s.pool.Query(ctx, `
+		SELECT (SELECT target_url FROM links WHERE links.code = requested.code)
+		FROM unnest($1::text[]) WITH ORDINALITY AS requested (code, position)
+		ORDER BY position`, codes)
+	return pgx.CollectRows(rows, pgx.RowTo[pgtype.Text])
+}
+
+// FindDeleteTokenDigest returns the digest of a link, deleted or not.
+func (s *LinkStore) FindDeleteTokenDigest(ctx context.Context, code string) ([]byte, error) {
+	var digest []byte
+	err := s.pool.QueryRow(ctx, `SELECT delete_token_digest FROM links WHERE code = $1`, code).Scan(&digest)
+	return digest, wrapQueryError("select link token digest", err)
+}
+
+// DeleteLink erases the target of a link and keeps its code reserved.
+func (s *LinkStore) DeleteLink(ctx context.Context, code string) error {
+	result, err := s.pool.Exec(ctx, `UPDATE links SET target_url = NULL WHERE code = $1`, code)
+	if err == nil && result.RowsAffected() == 0 {
+		return resource.ErrNotFound
+	}
+	return wrapQueryError("delete link", err)
+}
+
+// wrapQueryError leaves out codes and IDs: errors are logged, and whoever reads
+// a code can follow it.
+func wrapQueryError(operation string, err error) error {
+	switch {
+	case err == nil:
+		return nil
+	case errors.Is(err, pgx.ErrNoRows):
+		return resource.ErrNotFound
+	default:
+		return fmt.Errorf("%s: %w", operation, err)
+	}
+}
