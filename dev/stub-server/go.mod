@@ -1,0 +1,3 @@
+module tiledrop/stub-server
+
+go 1.26.0
