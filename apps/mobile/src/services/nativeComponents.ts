@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import type { InputItem } from '../models/inputItem';
@@ -10,13 +11,14 @@ export interface KeyListenerProps {
 }
 
 /**
- * `SystemDropView` accepts drags from other apps. It has no children because
- * Android would swallow their touches: lay it behind the target.
+ * `SystemDropView` accepts drags from other apps. Wrap the target in it: iOS
+ * offers a drop only to the view under the finger and to its ancestors.
  */
 export interface SystemDropViewProps {
   onDrop: (incoming: IncomingItems) => void;
   onHoverChange: (isHovering: boolean) => void;
-  style: StyleProp<ViewStyle>;
+  children: ReactNode;
+  style?: StyleProp<ViewStyle>;
   testID?: string;
 }
 
