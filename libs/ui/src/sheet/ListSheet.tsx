@@ -1,0 +1,40 @@
+import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
+import type { ReactElement } from 'react';
+
+import { Divider } from '../divider/Divider';
+import { SheetFrame } from './SheetFrame';
+import type { SheetProps } from './sheetProps';
+import { useScrollableProps } from './useScrollableProps';
+
+interface ListSheetProps<Item> extends SheetProps {
+  items: readonly Item[];
+  getItemKey: (item: Item) => string;
+  renderItem: (item: Item) => ReactElement;
+  emptyState?: ReactElement;
+}
+
+/** Renders a sheet with a virtualized list of any length. */
+export function ListSheet<Item>({
+  items,
+  getItemKey,
+  renderItem,
+  emptyState,
+  ...sheetProps
+}: ListSheetProps<Item>) {
+  const scrollableProps = useScrollableProps(sheetProps);
+  return (
+    <SheetFrame {...sheetProps}>
+      <BottomSheetFlatList
+        {...scrollableProps}
+        data={items}
+        keyExtractor={getItemKey}
+        renderItem={({ item }: { item: Item }) => renderItem(item)}
+        ItemSeparatorComponent={Divider}
+        ListEmptyComponent={emptyState}
+        windowSize={5}
+        // Clipping would detach the dragged row when the sheet is lowered.
+        removeClippedSubviews={false}
+      />
+    </SheetFrame>
+  );
+}
