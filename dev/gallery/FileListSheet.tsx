@@ -1,4 +1,5 @@
 import {
+  Box,
   Button,
   ButtonRow,
   EmptyState,
@@ -15,6 +16,7 @@ import Layers from 'lucide-react-native/icons/layers';
 import Share2 from 'lucide-react-native/icons/share-2';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 
 import { useSamplePress } from './page';
 
@@ -23,9 +25,43 @@ const sampleNames = Array.from(
   (_, index) => `Invoice ${index + 1}.pdf`
 );
 
+interface DraggableFileRowProps {
+  name: string;
+  onDragChange: (isDragging: boolean) => void;
+}
+
+function DraggableFileRow({ name, onDragChange }: DraggableFileRowProps) {
+  const onPress = useSamplePress();
+  const gesture = usePanGesture({
+    activateAfterLongPress: 250,
+    runOnJS: true,
+    onActivate: () => onDragChange(true),
+    onDeactivate: () => onDragChange(false),
+  });
+  return (
+    <GestureDetector gesture={gesture}>
+      <Box collapsable={false}>
+        <FileRow
+          name={name}
+          detail="212 KB · 1 hour ago"
+          thumbnail={<Thumbnail icon={FileText} color={tileColors.red} />}
+          actions={
+            <IconButton
+              icon={Share2}
+              label={`Share ${name}`}
+              onPress={onPress}
+            />
+          }
+        />
+      </Box>
+    </GestureDetector>
+  );
+}
+
 export function FileListSheet(props: { isOpen: boolean; onClose: () => void }) {
   const onPress = useSamplePress();
   const showToast = useShowToast();
+  const [isDragging, setIsDragging] = useState(false);
   const [names, setNames] = useState(sampleNames);
 
   const clearNames = () => {
@@ -54,20 +90,9 @@ export function FileListSheet(props: { isOpen: boolean; onClose: () => void }) {
       items={names}
       getItemKey={(name) => name}
       renderItem={(name) => (
-        <FileRow
-          name={name}
-          detail="212 KB · 1 hour ago"
-          thumbnail={<Thumbnail icon={FileText} color={tileColors.red} />}
-          onPress={onPress}
-          actions={
-            <IconButton
-              icon={Share2}
-              label={`Share ${name}`}
-              onPress={onPress}
-            />
-          }
-        />
+        <DraggableFileRow name={name} onDragChange={setIsDragging} />
       )}
+      isLowered={isDragging}
       emptyState={
         <EmptyState
           icon={Layers}

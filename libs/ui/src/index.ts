@@ -28,6 +28,7 @@ export { RadioRow } from './optionRow/RadioRow';
 export { OverlayHost } from './overlay/OverlayHost';
 export { useHasOpenOverlay } from './overlay/OverlayProvider';
 export { pointerStyles } from './overlay/pointerStyles';
+export { useBackPress } from './overlay/useBackPress';
 export { PageIndicator } from './pageIndicator/PageIndicator';
 export { PickerField } from './pickerField/PickerField';
 export { PressableBox, type PressableBoxProps } from './pressable/PressableBox';

@@ -1,6 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 
-const LARGE_FONT_SCALE = 1.3;
+const LARGE_FONT_SCALE = 1.2;
 
 /** Returns whether the system's text size calls for stacking rows vertically. */
 export function useIsLargeText(): boolean {

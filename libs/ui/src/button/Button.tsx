@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { useContext } from 'react';
 
 import { useSurfaceColor } from '../card/surfaceColor';
 import { Icon } from '../icon/Icon';
@@ -11,6 +12,7 @@ import { Text } from '../text/Text';
 import type { ColorName } from '../theme/colors';
 import { sizes } from '../theme/metrics';
 import { buttonColors, type ButtonVariant } from './buttonColors';
+import { IsInButtonRowContext } from './ButtonRow';
 
 const minHeights = {
   small: sizes.touchTarget,
@@ -45,6 +47,7 @@ export function Button({
   isDisabled = false,
   ...pressableProps
 }: ButtonProps) {
+  const isInRow = useContext(IsInButtonRowContext);
   const surfaceColor = useSurfaceColor();
   const { background } = buttonColors[variant];
   const foreground = color ?? buttonColors[variant].foreground;
@@ -57,6 +60,7 @@ export function Button({
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       isDimmed={isDisabled}
+      flex={isInRow ? 1 : undefined}
       flexDirection="row"
       alignItems="center"
       justifyContent="center"
@@ -64,10 +68,10 @@ export function Button({
       minHeight={minHeights[resolvedSize]}
       minWidth={sizes.touchTarget}
       maxWidth="100%"
-      paddingHorizontal="m"
+      paddingHorizontal={isInRow ? 'xs' : 'm'}
       paddingVertical="s"
       borderRadius="button"
-      backgroundColor={background === 'surface' ? surfaceColor : background}
+      backgroundColor={variant === 'neutral' ? surfaceColor : background}
       {...pressableProps}
     >
       {isLoading ? (

@@ -1,22 +1,16 @@
-import { Children, type ReactNode } from 'react';
+import { createContext, type ReactNode } from 'react';
 
 import { useIsLargeText } from '../accessibility/useIsLargeText';
 import { Box } from '../box/Box';
 
+export const IsInButtonRowContext = createContext(false);
+
 /** Lays buttons out at equal widths, or in a column when text is large. */
 export function ButtonRow({ children }: { children: ReactNode }) {
-  const isLargeText = useIsLargeText();
+  const isRow = !useIsLargeText();
   return (
-    <Box flexDirection={isLargeText ? 'column' : 'row'} gap="s">
-      {Children.map(
-        children,
-        (child) =>
-          child && (
-            <Box flex={isLargeText ? undefined : 1} justifyContent="center">
-              {child}
-            </Box>
-          )
-      )}
+    <Box flexDirection={isRow ? 'row' : 'column'} gap="s">
+      <IsInButtonRowContext value={isRow}>{children}</IsInButtonRowContext>
     </Box>
   );
 }

@@ -12,7 +12,7 @@ export function ColorSwatches<Value extends string>(
   return (
     <OptionGrid
       {...props}
-      renderOption={(option, isSelected) => (
+      renderOption={({ value: color }, isSelected) => (
         <Box
           width={40}
           height={40}
@@ -27,7 +27,7 @@ export function ColorSwatches<Value extends string>(
             alignItems="center"
             justifyContent="center"
             borderRadius="full"
-            style={{ backgroundColor: option.value }}
+            style={{ backgroundColor: color }}
           >
             {isSelected && <Icon icon={Check} color="onTile" size={18} />}
           </Box>

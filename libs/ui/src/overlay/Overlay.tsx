@@ -3,16 +3,16 @@ import {
   createContext,
   useContext,
   useEffect,
-  useEffectEvent,
   useId,
   type ReactElement,
 } from 'react';
-import { BackHandler, Keyboard, StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import { Box } from '../box/Box';
 import { OVERLAY_HOST_NAME } from './OverlayHost';
 import { useOverlayStack } from './OverlayProvider';
 import { pointerStyles } from './pointerStyles';
+import { useBackPress } from './useBackPress';
 import { usePresentation } from './usePresentation';
 
 export interface OverlayControlProps {
@@ -46,36 +46,21 @@ export function Overlay({
   const { topOverlayId, pushOverlay } = useOverlayStack();
   const { content, openCount } = usePresentation(isOpen ? children : null);
 
-  const handleBackPress = useEffectEvent(() => {
-    onClose();
-    return true;
-  });
+  useBackPress(isOpen, onClose);
 
   useEffect(() => {
     if (!isOpen) {
       return undefined;
     }
     Keyboard.dismiss();
-    const removeOverlay = pushOverlay(id);
-    // BackHandler calls the newest listener first, which is the top overlay's.
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () =>
-      handleBackPress()
-    );
-    return () => {
-      subscription.remove();
-      removeOverlay();
-    };
+    return pushOverlay(id);
   }, [id, isOpen, pushOverlay]);
 
   if (content === null) {
     return null;
   }
   return (
-    <Portal
-      hostName={OVERLAY_HOST_NAME}
-      name={`${id}${openCount}`}
-      key={openCount}
-    >
+    <Portal hostName={OVERLAY_HOST_NAME} key={openCount}>
       <Box
         key={`${id}${openCount}`}
         role="dialog"
