@@ -86,6 +86,8 @@ func (f *s3ClientFactory) Do(request *http.Request) (*http.Response, error) {
 	if request.URL.Scheme == "https" {
 		transport = f.httpsTransport
 	}
+	// The SDK leaves the version at 0.0, for which the transport does not wait for 100 Continue.
+	request.ProtoMajor, request.ProtoMinor = 1, 1
 	response, err := transport.RoundTrip(request)
 	if err != nil {
 		return nil, err

@@ -64,7 +64,7 @@ func ParseS3Destination(authorization string) (Destination, error) {
 	if destination.endpoint, err = parseEndpoint(fields.Endpoint, destination.bucket); err != nil {
 		return nil, err
 	}
-	if destination.location, err = parseS3Location(fields); err != nil {
+	if destination.location, err = parseS3Location(fields, destination.endpoint+"/"+destination.bucket); err != nil {
 		return nil, err
 	}
 	return destination, nil
@@ -92,7 +92,7 @@ func parseEndpoint(input, bucket string) (string, error) {
 	return endpoint.String(), nil
 }
 
-func parseS3Location(fields api.S3Destination) (location, error) {
+func parseS3Location(fields api.S3Destination, bucketURL string) (location, error) {
 	pathPrefix, err := parsePathPrefix(fields.PathPrefix)
 	if err != nil {
 		return location{}, err
@@ -104,7 +104,8 @@ func parseS3Location(fields api.S3Destination) (location, error) {
 		return location{}, err
 	}
 	// urlBase is the address of the bucket's root, unless it ends in the prefix.
-	if prefixURL != "" && pathPrefix != "" && !hasPathSuffix(prefixURL, "/"+pathPrefix) {
+	isBucketRoot := prefixURL == bucketURL || !hasPathSuffix(prefixURL, "/"+pathPrefix)
+	if prefixURL != "" && pathPrefix != "" && isBucketRoot {
 		prefixURL += "/" + escapePath(pathPrefix)
 	}
 	return location{pathPrefix: pathPrefix, prefixURL: prefixURL}, nil

@@ -11,6 +11,9 @@ import (
 	"math/rand/v2"
 	"net/http"
 	"net/url"
+	"testing"
+
+	"github.com/stretchr/testify/require"
 
 	"tiledrop/server/internal/api"
 )
@@ -72,6 +75,14 @@ func (r Request) Send(ctx context.Context, serverURL string) (Response, error) {
 	}
 	defer response.Body.Close()
 	return DecodeResponse(response)
+}
+
+// SendRequest sends request to serverURL and fails the test if no response arrives.
+func SendRequest(t testing.TB, serverURL string, request Request) Response {
+	t.Helper()
+	response, err := request.Send(t.Context(), serverURL)
+	require.NoError(t, err)
+	return response
 }
 
 // DecodeResponse reads the response of an upload route.

@@ -3,11 +3,14 @@ package relaytest
 import (
 	"bytes"
 	"context"
+	"io"
 	"net"
 	"net/netip"
 	"sync"
 	"sync/atomic"
 	"time"
+
+	"tiledrop/server/internal/api"
 )
 
 const (
@@ -27,8 +30,10 @@ type Proxy struct {
 	Address netip.AddrPort
 	// OpenConnectionCount counts the connections that neither side has closed.
 	OpenConnectionCount atomic.Int64
+	ForwardedBytes      atomic.Int64
 
-	options ProxyOptions
+	options        ProxyOptions
+	discardStarted chan struct{}
 }
 
 type delayedChunk struct {
@@ -43,7 +48,7 @@ func StartProxy(ctx context.Context, targetAddress string, options ProxyOptions)
 		return nil, err
 	}
 	context.AfterFunc(ctx, func() { _ = listener.Close() })
-	proxy := &Proxy{Address: address, options: options}
+	proxy := &Proxy{Address: address, options: options, discardStarted: make(chan struct{})}
 	go func() {
 		for {
 			client, err := listener.Accept()
@@ -54,6 +59,26 @@ func StartProxy(ctx context.Context, targetAddress string, options ProxyOptions)
 		}
 	}()
 	return proxy, nil
+}
+
+// RedirectDestination returns an S3 or SFTP destination with the proxy's address.
+func (p *Proxy) RedirectDestination(destination any) any {
+	switch redirected := destination.(type) {
+	case api.S3Destination:
+		redirected.Endpoint = "http://" + p.Address.String()
+		return redirected
+	case api.SFTPDestination:
+		redirected.Host, redirected.Port = p.Address.Addr().String(), int(p.Address.Port())
+		return redirected
+	default:
+		return nil
+	}
+}
+
+// DiscardStalledBytes resumes reading without forwarding, so that the proxy
+// notices which stalled connections are closed.
+func (p *Proxy) DiscardStalledBytes() {
+	close(p.discardStarted)
 }
 
 func (p *Proxy) serveConnection(ctx context.Context, client net.Conn, targetAddress string) {
@@ -95,9 +120,14 @@ func (p *Proxy) readChunks(ctx context.Context, source net.Conn, chunks chan<- d
 		}
 		totalBytes += count
 		if p.options.StallAfterBytes != 0 && totalBytes > p.options.StallAfterBytes {
-			<-ctx.Done()
+			select {
+			case <-ctx.Done():
+			case <-p.discardStarted:
+				_, _ = io.Copy(io.Discard, source)
+			}
 			return
 		}
+		p.ForwardedBytes.Add(int64(count))
 		chunks <- delayedChunk{content: bytes.Clone(buffer[:count]), deliveryTime: time.Now().Add(p.options.RoundTripTime / 2)}
 	}
 }
