@@ -8,8 +8,8 @@ const brandColor = '#037A7C';
 const maxSharedItemCount = 1000;
 
 /** Returns an absolute path, so that another project can extend this config. */
-function resolveAsset(fileName: string): string {
-  return path.join(__dirname, 'assets', fileName);
+function resolvePath(relativePath: string): string {
+  return path.join(__dirname, relativePath);
 }
 
 const config: ExpoConfig = {
@@ -21,23 +21,15 @@ const config: ExpoConfig = {
   orientation: 'default',
   userInterfaceStyle: 'automatic',
   primaryColor: brandColor,
-  icon: resolveAsset('icon.png'),
+  icon: resolvePath('assets/icon.png'),
   android: {
     package: identifier,
     allowBackup: false,
     adaptiveIcon: {
-      foregroundImage: resolveAsset('adaptive-icon.png'),
-      monochromeImage: resolveAsset('monochrome-icon.png'),
+      foregroundImage: resolvePath('assets/adaptive-icon.png'),
+      monochromeImage: resolvePath('assets/monochrome-icon.png'),
       backgroundColor: brandColor,
     },
-    blockedPermissions: [
-      'android.permission.ACCESS_NOTIFICATION_POLICY',
-      'android.permission.ACCESS_WIFI_STATE',
-      'android.permission.READ_EXTERNAL_STORAGE',
-      'android.permission.SCHEDULE_EXACT_ALARM',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
-      'com.google.android.c2dm.permission.RECEIVE',
-    ],
   },
   ios: {
     bundleIdentifier: identifier,
@@ -65,11 +57,14 @@ const config: ExpoConfig = {
     [
       'expo-notifications',
       {
-        icon: resolveAsset('notification-icon.png'),
+        icon: resolvePath('assets/notification-icon.png'),
         color: brandColor,
         enableRemoteNotifications: false,
       },
     ],
+    // Its backup rules also keep the app's data out of Android's transfer to a
+    // new device, which ignores `allowBackup`.
+    ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-share-intent',
       {
@@ -88,11 +83,11 @@ const config: ExpoConfig = {
     [
       'expo-splash-screen',
       {
-        image: resolveAsset('splash-icon.png'),
+        image: resolvePath('assets/splash-icon.png'),
         imageWidth: 120,
         backgroundColor: '#FFFFFF',
         dark: {
-          image: resolveAsset('splash-icon.png'),
+          image: resolvePath('assets/splash-icon.png'),
           backgroundColor: '#212529',
         },
       },
@@ -101,6 +96,7 @@ const config: ExpoConfig = {
       'react-native-notify-kit',
       { android: { foregroundService: { types: ['dataSync'] } } },
     ],
+    resolvePath('plugins/withoutUnusedCapabilities.ts'),
   ],
 };
 
