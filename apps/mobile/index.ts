@@ -1,0 +1,16 @@
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+
+import { App } from './src/app/App';
+import { createDeviceServices } from './src/device/createDeviceServices';
+import { parseApiUrl } from './src/device/parseApiUrl';
+import { createRuntime } from './src/runtime/createRuntime';
+
+const apiUrl = parseApiUrl(process.env.EXPO_PUBLIC_API_URL, {
+  isDevelopment: __DEV__,
+});
+
+// A background start mounts no component, so the runtime lives at module scope.
+const runtime = createRuntime(createDeviceServices({ apiUrl }));
+
+registerRootComponent(() => createElement(App, { runtime }));

@@ -1,0 +1,26 @@
+import type { Subscribe } from '../services/events';
+
+export interface BufferedEvent<Value> {
+  emit: (value: Value) => void;
+  subscribe: Subscribe<Value>;
+}
+
+/** Creates an event that holds its values until it has a listener. */
+export function createBufferedEvent<Value>(): BufferedEvent<Value> {
+  const listeners = new Set<(value: Value) => void>();
+  const pendingValues: Value[] = [];
+
+  return {
+    emit(value) {
+      if (listeners.size === 0) {
+        pendingValues.push(value);
+      }
+      listeners.forEach((listener) => listener(value));
+    },
+    subscribe(listener) {
+      listeners.add(listener);
+      pendingValues.splice(0).forEach((value) => listener(value));
+      return () => listeners.delete(listener);
+    },
+  };
+}
