@@ -15,8 +15,10 @@ import (
 )
 
 const (
+	// One batch of inserts runs while the other waits for its commit.
 	insertWorkerCount = 2
-	lookupWorkerCount = 2
+	// More workers make smaller batches, which cost more CPU for each lookup.
+	lookupWorkerCount = 1
 )
 
 // LinkStore implements links.Store.

@@ -15,6 +15,7 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"tiledrop/server/internal/api"
 	"tiledrop/server/internal/app"
 	"tiledrop/server/internal/config"
 	"tiledrop/server/internal/postgres"
@@ -23,6 +24,7 @@ import (
 
 // Server runs inside the test's process.
 type Server struct {
+	Client
 	// Address is the listener's host and port.
 	Address     string
 	URL         string
@@ -68,6 +70,7 @@ func StartServer(t testing.TB, environment map[string]string) *Server {
 	}
 	t.Cleanup(stop)
 	return &Server{
+		Client:      Client{BaseURL: "http://" + address},
 		Address:     address,
 		URL:         "http://" + address,
 		DatabaseURL: settings.DatabaseURL,
@@ -83,4 +86,15 @@ func (s *Server) ReadLog(t testing.TB) string {
 	content, err := os.ReadFile(s.logPath)
 	require.NoError(t, err)
 	return string(content)
+}
+
+// CreateBucketEnvironment returns the settings that store images in bucket.
+func CreateBucketEnvironment(bucket api.S3Destination) map[string]string {
+	return map[string]string{
+		"IMAGE_S3_ENDPOINT":          bucket.Endpoint,
+		"IMAGE_S3_REGION":            bucket.Region,
+		"IMAGE_S3_BUCKET":            bucket.Bucket,
+		"IMAGE_S3_ACCESS_KEY_ID":     bucket.AccessKeyID,
+		"IMAGE_S3_SECRET_ACCESS_KEY": bucket.SecretAccessKey,
+	}
 }
