@@ -1,4 +1,4 @@
-import { File } from 'expo-file-system';
+import { Directory, File } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { Images } from 'react-native-nitro-image';
 
@@ -51,6 +51,7 @@ const [decodedBitmap, background, drawnBitmap] = Array.from(
 
 beforeEach(async () => {
   jest.resetAllMocks();
+  new Directory('file:///mock/cache/images').create({ overwrite: true });
   await sourceFile.write(Uint8Array.of(0x89, 0x50));
   imageHeader.readHeader.mockResolvedValue({
     width: 4000,
@@ -59,8 +60,10 @@ beforeEach(async () => {
   });
   ImageManipulator.manipulate.mockReturnValue(context);
   context.renderAsync.mockResolvedValue(renderedImage);
-  renderedImage.saveAsync.mockResolvedValue({
-    uri: 'file:///mock/cache/ImageManipulator/upright',
+  renderedImage.saveAsync.mockImplementation(async () => {
+    const file = new File('file:///mock/cache/ImageManipulator/saved');
+    file.create({ intermediates: true });
+    return { uri: file.uri };
   });
   Images.loadFromFileAsync.mockResolvedValue(decodedBitmap);
   Images.createBlankImageAsync.mockResolvedValue(background);
@@ -135,7 +138,7 @@ test('saves a PNG as JPEG on a white 32-bit background', async () => {
     3
   );
   expect(drawnBitmap.saveToFileAsync).toHaveBeenCalledWith(
-    'file:///mock/cache/output.jpg',
+    'file:///mock/cache/images/output.jpg',
     'jpg',
     80
   );
@@ -149,7 +152,7 @@ test('encodes a JPEG source in one pass', async () => {
   expect(renderedImage.saveAsync.mock.calls).toEqual([
     [{ format: 'jpeg', compress: 0.8 }],
   ]);
-  expect(uri).toBe('storage://cache/ImageManipulator/upright');
+  expect(uri).toBe('storage://cache/images/output.jpeg');
 });
 
 describe('when the disk fills during a save', () => {
@@ -168,8 +171,8 @@ describe('when the disk fills during a save', () => {
 
   test('deletes the partial output and the intermediate PNG', () => {
     expect(fileAccess.deleteLocalEntry.mock.calls.flat()).toEqual([
-      'file:///mock/cache/output.jpg',
-      'file:///mock/cache/ImageManipulator/upright',
+      'file:///mock/cache/images/output.jpg',
+      'file:///mock/cache/images/output.png',
     ]);
   });
 
@@ -232,9 +235,9 @@ test('writes pixels to a PNG in the cache', async () => {
     pixels: new Uint8Array(4),
   });
 
-  expect(uri).toBe('storage://cache/output.png');
+  expect(uri).toBe('storage://cache/images/output.png');
   expect(drawnBitmap.saveToFileAsync).toHaveBeenCalledWith(
-    'file:///mock/cache/output.png',
+    'file:///mock/cache/images/output.png',
     'png',
     undefined
   );

@@ -16,8 +16,8 @@ import { ServiceError } from '../../services/serviceError';
 import { translateFileErrors } from '../files/fileErrors';
 import { fileService } from '../files/fileService';
 import { resolvePlatformUri } from '../files/platformUris';
-import { convertToStorageUri, generateCacheUri } from '../files/storageUris';
 import { convertToPremultiplied, convertToRgba } from './pixelConversion';
+import { prepareOutputUri } from './prepareOutputUri';
 import { readUprightSize, saveUprightCopy } from './uprightImage';
 
 const WHITE = { r: 1, g: 1, b: 1, a: 1 };
@@ -51,11 +51,13 @@ async function processUprightBitmap<Result>(
 ): Promise<Result> {
   const pngUri = await saveUprightCopy(uri, size, { format: SaveFormat.PNG });
   try {
-    const bitmap = await Images.loadFromFileAsync(pngUri);
+    const bitmap = await Images.loadFromFileAsync(
+      await resolvePlatformUri(pngUri)
+    );
     return await consumeBitmap(bitmap, () => operation(bitmap));
   } finally {
     // iOS decodes lazily, so the file must outlive the operation.
-    await fileService.deleteEntry(convertToStorageUri(pngUri));
+    await fileService.deleteEntry(pngUri);
   }
 }
 
@@ -64,7 +66,7 @@ async function saveBitmap(
   format: ImageFormat,
   quality?: number
 ): Promise<string> {
-  const uri = generateCacheUri(format);
+  const uri = await prepareOutputUri(format);
   try {
     await bitmap.saveToFileAsync(
       await resolvePlatformUri(uri),
@@ -123,12 +125,10 @@ async function encodeImage(
       saveFlattenedJpeg(bitmap, quality)
     );
   }
-  return convertToStorageUri(
-    await saveUprightCopy(uri, size, {
-      format: SAVE_FORMATS[format],
-      compress: quality / 100,
-    })
-  );
+  return saveUprightCopy(uri, size, {
+    format: SAVE_FORMATS[format],
+    compress: quality / 100,
+  });
 }
 
 async function readPremultipliedPixels(bitmap: Image) {

@@ -1,14 +1,16 @@
+import { File } from 'expo-file-system';
 import {
   ImageManipulator,
   type ImageRef,
-  type SaveOptions,
+  type SaveFormat,
 } from 'expo-image-manipulator';
 
 import { imageHeader } from '../../../modules/tiledrop-system/imageHeader';
 import type { Size } from '../../models/image';
 import { ServiceError } from '../../services/serviceError';
 import { fileService } from '../files/fileService';
-import { resolveReadableUri } from '../files/platformUris';
+import { resolvePlatformUri, resolveReadableUri } from '../files/platformUris';
+import { prepareOutputUri } from './prepareOutputUri';
 
 // EXIF orientations 5 to 8 swap the axes.
 const FIRST_TRANSPOSED_ORIENTATION = 5;
@@ -49,11 +51,11 @@ async function calculateDecodeBounds(uri: string, outputSize: Size) {
   };
 }
 
-/** Writes an upright copy to the cache and returns its `file://` URI. */
+/** Writes an upright copy to the image cache and returns its URI. */
 export async function saveUprightCopy(
   uri: string,
   size: Size | undefined,
-  options: SaveOptions
+  options: { format: SaveFormat; compress?: number }
 ): Promise<string> {
   const bounds = size && (await calculateDecodeBounds(uri, size));
   const context = ImageManipulator.manipulate(
@@ -68,7 +70,10 @@ export async function saveUprightCopy(
     image = await context.renderAsync().catch(async (error: unknown) => {
       throw await createDecodingError(uri, error);
     });
-    return (await image.saveAsync(options)).uri;
+    const outputUri = await prepareOutputUri(options.format);
+    const savedFile = new File((await image.saveAsync(options)).uri);
+    await savedFile.move(new File(await resolvePlatformUri(outputUri)));
+    return outputUri;
   } finally {
     image?.release();
     context.release();
