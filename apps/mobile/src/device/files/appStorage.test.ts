@@ -70,11 +70,17 @@ test('keeps an existing file when its name is created again', async () => {
   const file = new File(Paths.document, 'shelf', 'a.txt');
   await file.write('kept');
 
-  await expect(
-    fileService.createFile(shelfUri, 'a.txt', 'text/plain')
-  ).rejects.toThrow();
+  await fileService.createFile(shelfUri, 'a.txt', 'text/plain');
 
   expect(await file.text()).toBe('kept');
+});
+
+test('refuses to hand out an existing empty file', async () => {
+  await fileService.createFile(shelfUri, 'a.txt', 'text/plain');
+
+  await expect(
+    fileService.createFile(shelfUri, 'a.txt', 'text/plain')
+  ).rejects.toThrow('already exists');
 });
 
 test('refuses to create a file over a directory', async () => {

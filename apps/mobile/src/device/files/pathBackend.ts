@@ -64,7 +64,11 @@ export const pathBackend: FileBackend = {
       throw new Error(`name "${name}" belongs to a directory`);
     }
     const file = new File(fileUri);
-    file.create();
+    // Callers recognise a taken name by the file's contents. For an existing
+    // empty file, which they would overwrite, `create` throws.
+    if (file.size === 0) {
+      file.create();
+    }
     // On iOS, `create` ignores a failure of FileManager.createFile.
     if (!file.exists) {
       throw new ServiceError(
