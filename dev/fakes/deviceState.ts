@@ -39,6 +39,8 @@ interface PersistentState {
   isOnline: boolean;
   /** `stalled` holds every upload at 50% until the value changes. */
   uploadSpeed: 'normal' | 'slow' | 'stalled';
+  /** Names an operation, such as `database.open`, that always fails. */
+  failingOperationName: string | null;
   entitlement: StoreEntitlement;
   hasUsedTrial: boolean;
   billingMode: 'normal' | 'slow' | 'failing';
@@ -74,6 +76,7 @@ const INITIAL_PERSISTENT_STATE: PersistentState = {
   platform: 'android',
   isOnline: true,
   uploadSpeed: 'normal',
+  failingOperationName: null,
   entitlement: { status: 'none', trialEndsAt: null, expiresAt: null },
   hasUsedTrial: false,
   billingMode: 'normal',

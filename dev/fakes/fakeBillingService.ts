@@ -19,6 +19,9 @@ export const ENTITLEMENT_STATUSES: readonly EntitlementStatus[] = [
   'expired',
 ];
 
+export const BILLING_MODES = ['normal', 'slow', 'failing'] as const;
+export const PURCHASE_OUTCOMES = ['purchased', 'pending', 'cancelled'] as const;
+
 interface FakeBillingService extends BillingService {
   /** Changes the store's state and notifies `onChange` listeners. */
   setStatus(status: EntitlementStatus): void;

@@ -1,7 +1,7 @@
 import type { EntryPointService } from '@tiledrop/mobile/src/services/entryPointService';
 
 import type { DeviceStore } from './deviceState';
-import { createEmitter } from './emitter';
+import { createBufferedEmitter } from './bufferedEmitter';
 
 interface FakeEntryPointService extends EntryPointService {
   /** Brings the app to the foreground and delivers `deepLink`. */
@@ -11,7 +11,7 @@ interface FakeEntryPointService extends EntryPointService {
 export function createFakeEntryPointService(
   device: DeviceStore
 ): FakeEntryPointService {
-  const deepLinks = createEmitter<string>({ isBuffered: true });
+  const deepLinks = createBufferedEmitter<string>();
   return {
     onDeepLink: deepLinks.subscribe,
     async setLauncherShortcuts(launcherShortcuts) {

@@ -40,7 +40,10 @@ export function createFakeImageService(
   }
 
   async function writeCacheFile(bytes: Uint8Array, format: NativeImageFormat) {
-    const entry = disk.createFile(`cache/${generateUuid()}.${format}`, bytes);
+    const entry = disk.createFile(
+      `cache/images/${generateUuid()}.${format}`,
+      bytes
+    );
     await disk.flush();
     return formatUri(entry);
   }

@@ -1,8 +1,7 @@
+import { createEmitter } from '@tiledrop/mobile/src/services/createEmitter';
 import type { KeyCombination } from '@tiledrop/mobile/src/models/keyCombination';
 import type { KeyListenerProps } from '@tiledrop/mobile/src/services/nativeComponents';
 import { useEffect } from 'react';
-
-import { createEmitter } from './emitter';
 
 const NO_MODIFIERS = { ctrl: false, alt: false, shift: false, meta: false };
 

@@ -1,7 +1,7 @@
+import { createEmitter } from '@tiledrop/mobile/src/services/createEmitter';
 import type { NotificationService } from '@tiledrop/mobile/src/services/notificationService';
 
 import type { DeviceStore } from './deviceState';
-import { createEmitter } from './emitter';
 
 interface FakeNotificationService extends NotificationService {
   pressCancel(): void;

@@ -1,7 +1,7 @@
+import { createEmitter } from '@tiledrop/mobile/src/services/createEmitter';
 import type { OverlayService } from '@tiledrop/mobile/src/services/overlayService';
 
 import type { DeviceStore } from './deviceState';
-import { createEmitter } from './emitter';
 
 interface FakeOverlayService extends OverlayService {
   dismissBubble(): void;

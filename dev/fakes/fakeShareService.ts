@@ -6,7 +6,7 @@ import type {
 } from '@tiledrop/mobile/src/services/shareService';
 
 import type { SentShare } from './deviceState';
-import { createEmitter } from './emitter';
+import { createBufferedEmitter } from './bufferedEmitter';
 import type { FakeContext } from './fakeContext';
 import { getBaseName } from './files/fakeDisk';
 import { parseUri, readFile } from './files/fileUris';
@@ -30,8 +30,8 @@ export function createFakeShareService(
   { device, disk, process }: FakeContext,
   presentShareSheet: ShareSheetPresenter
 ): FakeShareService {
-  const incomingShares = createEmitter<IncomingItems>({ isBuffered: true });
-  const shortenRequests = createEmitter<string>({ isBuffered: true });
+  const incomingShares = createBufferedEmitter<IncomingItems>();
+  const shortenRequests = createBufferedEmitter<string>();
 
   function readSharedFile({ uri, mimeType }: SharePayload['files'][number]) {
     const { path } = parseUri(uri);

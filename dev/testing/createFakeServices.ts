@@ -52,7 +52,7 @@ function startProcess(
   database: SqlJsDatabase
 ): FakeServices {
   const device = createDeviceStore(state);
-  const process = createFakeProcess();
+  const process = createFakeProcess(device);
   const shareOutcomes: ShareOutcome[] = [];
 
   return {

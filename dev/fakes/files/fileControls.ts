@@ -102,6 +102,7 @@ export function createFileControls({ disk, generateUuid }: FakeContext) {
     deleteExternally: (uri: string) => disk.deleteEntry(getEntryUnchecked(uri)),
     emptyCache: () =>
       disk.listChildren('cache').forEach((entry) => disk.deleteEntry(entry)),
+    getFreeSpace: () => disk.freeByteCount,
     setFreeSpace(byteCount: number) {
       disk.freeByteCount = byteCount;
     },
@@ -125,6 +126,16 @@ export function createFileControls({ disk, generateUuid }: FakeContext) {
           path: path.slice(volume.length + 1),
           name: getBaseName(path),
           sizeBytes,
+        })),
+    /** Returns the directories in the user's storage, parents first. */
+    listDirectories: () =>
+      disk
+        .listDescendants('shared')
+        .filter((entry) => entry.isDirectory)
+        .map(({ path, grant }) => ({
+          uri: formatUri({ path, treePath: path }),
+          path: path.slice('shared/'.length),
+          isGranted: grant !== 'none',
         })),
     listPersistedGrants: () =>
       disk

@@ -1,0 +1,7 @@
+import type { DeviceState } from '../../fakes/deviceState';
+import type { PreviewControls } from '../previewControls';
+
+export interface SectionProps {
+  state: DeviceState;
+  controls: PreviewControls;
+}
