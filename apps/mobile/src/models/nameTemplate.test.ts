@@ -1,0 +1,17 @@
+import { previewNameTemplate } from './nameTemplate';
+
+const DATE = new Date(2026, 2, 7, 9, 15, 30);
+
+test.each([
+  ['', 'photo.jpg'],
+  ['{year}/{month}/{name}', '2026/03/photo.jpg'],
+  ['/{Year}\\{ month }/', '2026/03/photo.jpg'],
+  ['{date} {time}', '2026-03-07 09-15-30.jpg'],
+  ['{random}.{ext}', '7f3a9c41e0b2.jpg'],
+  ['{day}.jpg', '07.jpg'],
+  ['{nmae}', null],
+  ['{name', null],
+  ['../{name}', null],
+])('renders %j as %j', (template, expectedPath) => {
+  expect(previewNameTemplate(template, DATE)).toBe(expectedPath);
+});

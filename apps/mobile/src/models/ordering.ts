@@ -1,0 +1,12 @@
+/**
+ * Returns the IDs of `records` in the order of `orderedIds`. Unknown IDs are
+ * dropped and omitted records go last, so a stale order loses nothing.
+ */
+export function applyOrder(
+  records: readonly { id: string }[],
+  orderedIds: readonly string[]
+): string[] {
+  const existingIds = new Set(records.map(({ id }) => id));
+  const knownIds = orderedIds.filter((id) => existingIds.has(id));
+  return [...new Set([...knownIds, ...existingIds])];
+}

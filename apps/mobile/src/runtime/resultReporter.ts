@@ -1,0 +1,74 @@
+import pLimit from 'p-limit';
+
+import type { ActionDependencies } from '../actions/action';
+import { i18n } from '../i18n';
+import { describeTaskEnding, describeTaskTitle } from '../i18n/taskText';
+import { buildDeepLink } from '../models/deepLink';
+import { formatLinks } from '../models/link';
+import type { Task } from '../models/task';
+import { listLinks } from '../models/taskItem';
+import { logUnexpectedError } from '../services/failures';
+import { loadItemResults } from '../tasks/taskResults';
+import type { Notice } from './notice';
+
+/** Reports ended tasks by toast or notification, and copies their links. */
+export function createResultReporter(
+  { services, database }: ActionDependencies,
+  showNotice: (notice: Notice) => void
+) {
+  const { clipboard, lifecycle, notifications } = services;
+  const serialize = pLimit(1);
+
+  async function copyPendingLinks() {
+    if (!lifecycle.isForeground()) return;
+    const tasks = await database.tasks.listClipboardTasks();
+    const texts = [];
+    let count = 0;
+    for (const task of tasks) {
+      const links = listLinks(await loadItemResults(database, task.id));
+      if (links.length > 0) texts.push(formatLinks(links, task.linkFormat));
+      count += links.length;
+    }
+    if (count === 0) return;
+
+    await clipboard.writeText(texts.join('\n'));
+    await database.tasks.clearClipboardPending(tasks.map(({ id }) => id));
+    showNotice({
+      tone: 'success',
+      message: i18n.t('notifications.linksCopied', { count }),
+      taskId: tasks.at(-1)?.id,
+    });
+  }
+
+  async function reportTask(task: Task) {
+    if (task.state === 'cancelled') return;
+    const message = describeTaskEnding(task);
+    if (lifecycle.isForeground()) {
+      if (task.isClipboardPending) await copyPendingLinks();
+      if (task.failure || !task.isClipboardPending) {
+        showNotice({
+          tone: task.failure ? 'error' : 'success',
+          message,
+          taskId: task.id,
+        });
+      }
+      return;
+    }
+    // After a share, the user is looking at the result in the other app.
+    if (task.result?.previewItems[0]?.outcome === 'shared') return;
+    await notifications.showResult({
+      title: describeTaskTitle(task),
+      body: message,
+      deepLink: buildDeepLink({ target: 'tasks' }),
+    });
+  }
+
+  return {
+    reportTask: (task: Task) =>
+      serialize(reportTask, task).catch(logUnexpectedError),
+    /** Copies the links of tasks that ended while the app was not in front. */
+    copyPendingLinks: () =>
+      serialize(copyPendingLinks).catch(logUnexpectedError),
+    waitUntilReported: () => serialize(() => undefined),
+  };
+}

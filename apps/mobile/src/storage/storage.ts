@@ -1,0 +1,40 @@
+import type { Database } from '../database/database';
+import { logUnexpectedError } from '../services/failures';
+import type { Services } from '../services/services';
+import { createOutputWriter } from './outputWriter';
+import { createShareSender } from './shareSender';
+import { createShelfStorage } from './shelfStorage';
+import { SCRATCH_DIRECTORIES } from './staging';
+import { createTaskStorage } from './taskStorage';
+
+export function createStorage(services: Services, database: Database) {
+  const { files } = services;
+  const outputs = createOutputWriter(files, database);
+  const shelf = createShelfStorage(files, database);
+  const tasks = createTaskStorage(files, database);
+
+  return {
+    outputs,
+    shelf,
+    tasks,
+    sharing: createShareSender(services),
+
+    /**
+     * Deletes what a killed process left behind. It must end before any write
+     * begins. Whatever fails here is tried again at the next start.
+     */
+    async sweepLeftovers() {
+      const sweeps = [
+        outputs.discardInterruptedOutputs(),
+        shelf.discardInterruptedItems(),
+        tasks.deleteOrphans(),
+        ...SCRATCH_DIRECTORIES.map((name) =>
+          files.deleteEntry(files.getStorageUri('cache', [name]))
+        ),
+      ];
+      await Promise.all(sweeps.map((sweep) => sweep.catch(logUnexpectedError)));
+    },
+  };
+}
+
+export type AppStorage = ReturnType<typeof createStorage>;
