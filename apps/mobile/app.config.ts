@@ -36,6 +36,7 @@ const config: ExpoConfig = {
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
     infoPlist: {
+      // iOS 27 allows at most 25 schemes.
       LSApplicationQueriesSchemes: iosAppCatalogue.map(({ url }) =>
         url.slice(0, url.indexOf(':'))
       ),
@@ -96,6 +97,7 @@ const config: ExpoConfig = {
       'react-native-notify-kit',
       { android: { foregroundService: { types: ['dataSync'] } } },
     ],
+    resolvePath('plugins/withoutHoistedDevClient.ts'),
     resolvePath('plugins/withoutUnusedCapabilities.ts'),
   ],
 };

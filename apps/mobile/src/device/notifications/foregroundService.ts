@@ -47,18 +47,12 @@ function escapeHtml(text: string): string {
 /** Shows progress in the notification of an Android foreground service. */
 export function createForegroundService(): ProgressIndicator {
   let isShown = false;
+  let serviceLifetime = Promise.resolve();
   let finishService: (() => void) | undefined;
 
-  // The service runs until this promise resolves. It starts asynchronously, so
-  // a short task can end before it does.
-  notifyKit.registerForegroundService(async () => {
-    finishService?.();
-    if (isShown) {
-      await new Promise<void>((resolve) => {
-        finishService = resolve;
-      });
-    }
-  });
+  // The service runs until this promise resolves, which also ends a service
+  // that starts only after a short task has finished.
+  notifyKit.registerForegroundService(() => serviceLifetime);
 
   return {
     async show(notification) {
@@ -69,6 +63,9 @@ export function createForegroundService(): ProgressIndicator {
           importance: AndroidImportance.LOW,
           badge: false,
           vibration: false,
+        });
+        serviceLifetime = new Promise((resolve) => {
+          finishService = resolve;
         });
         isShown = true;
       }
