@@ -39,22 +39,20 @@ function DraggableFileRow({ name, onDragChange }: DraggableFileRowProps) {
     onDeactivate: () => onDragChange(false),
   });
   return (
-    <GestureDetector gesture={gesture}>
-      <Box collapsable={false}>
-        <FileRow
-          name={name}
-          detail="212 KB · 1 hour ago"
-          thumbnail={<Thumbnail icon={FileText} color={tileColors.red} />}
-          actions={
-            <IconButton
-              icon={Share2}
-              label={`Share ${name}`}
-              onPress={onPress}
-            />
-          }
-        />
-      </Box>
-    </GestureDetector>
+    <FileRow
+      name={name}
+      detail="212 KB · 1 hour ago"
+      thumbnail={
+        <GestureDetector gesture={gesture}>
+          <Box collapsable={false}>
+            <Thumbnail icon={FileText} color={tileColors.red} />
+          </Box>
+        </GestureDetector>
+      }
+      actions={
+        <IconButton icon={Share2} label={`Share ${name}`} onPress={onPress} />
+      }
+    />
   );
 }
 

@@ -141,7 +141,13 @@ export function TilesPage({ header }: PageProps) {
               {artwork}
               {badge}
             </Box>
-            <Text variant="caption" textAlign="center">
+            <Text
+              variant="caption"
+              textAlign="center"
+              maxWidth="100%"
+              numberOfLines={2}
+              maxFontSizeMultiplier={1.3}
+            >
               {label}
             </Text>
           </PressableBox>

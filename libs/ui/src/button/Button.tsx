@@ -12,7 +12,7 @@ import { Text } from '../text/Text';
 import type { ColorName } from '../theme/colors';
 import { sizes } from '../theme/metrics';
 import { buttonColors, type ButtonVariant } from './buttonColors';
-import { IsInButtonRowContext } from './ButtonRow';
+import { ButtonLayoutContext } from './ButtonRow';
 
 const minHeights = {
   small: sizes.touchTarget,
@@ -47,7 +47,7 @@ export function Button({
   isDisabled = false,
   ...pressableProps
 }: ButtonProps) {
-  const isInRow = useContext(IsInButtonRowContext);
+  const rowLayout = useContext(ButtonLayoutContext);
   const surfaceColor = useSurfaceColor();
   const { background } = buttonColors[variant];
   const foreground = color ?? buttonColors[variant].foreground;
@@ -60,7 +60,6 @@ export function Button({
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       isDimmed={isDisabled}
-      flex={isInRow ? 1 : undefined}
       flexDirection="row"
       alignItems="center"
       justifyContent="center"
@@ -68,10 +67,11 @@ export function Button({
       minHeight={minHeights[resolvedSize]}
       minWidth={sizes.touchTarget}
       maxWidth="100%"
-      paddingHorizontal={isInRow ? 'xs' : 'm'}
+      paddingHorizontal="m"
       paddingVertical="s"
       borderRadius="button"
       backgroundColor={variant === 'neutral' ? surfaceColor : background}
+      {...rowLayout}
       {...pressableProps}
     >
       {isLoading ? (

@@ -1,16 +1,25 @@
 import { createContext, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
-import { useIsLargeText } from '../accessibility/useIsLargeText';
-import { Box } from '../box/Box';
+import { Box, type BoxProps } from '../box/Box';
 
-export const IsInButtonRowContext = createContext(false);
+type ButtonLayout = Pick<BoxProps, 'flex' | 'flexGrow' | 'paddingHorizontal'>;
 
-/** Lays buttons out at equal widths, or in a column when text is large. */
+const equalWidthLayout: ButtonLayout = { flex: 1, paddingHorizontal: 'xs' };
+const wrappingLayout: ButtonLayout = { flexGrow: 1, paddingHorizontal: 's' };
+
+export const ButtonLayoutContext = createContext<ButtonLayout>({});
+
+/** Lays buttons out at equal widths, and wraps them when text is enlarged. */
 export function ButtonRow({ children }: { children: ReactNode }) {
-  const isRow = !useIsLargeText();
+  const { fontScale } = useWindowDimensions();
   return (
-    <Box flexDirection={isRow ? 'row' : 'column'} gap="s">
-      <IsInButtonRowContext value={isRow}>{children}</IsInButtonRowContext>
+    <Box flexDirection="row" flexWrap="wrap" gap="s">
+      <ButtonLayoutContext
+        value={fontScale > 1 ? wrappingLayout : equalWidthLayout}
+      >
+        {children}
+      </ButtonLayoutContext>
     </Box>
   );
 }

@@ -1,7 +1,7 @@
 import type { ComponentRef, Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
-import { MAX_FONT_SCALE } from '../text/Text';
+import { MAX_FONT_SCALE } from '../text/CompactText';
 import { sizes } from '../theme/metrics';
 import { useTheme } from '../theme/theme';
 

@@ -11,7 +11,6 @@ import { Keyboard, StyleSheet } from 'react-native';
 import { Box } from '../box/Box';
 import { OVERLAY_HOST_NAME } from './OverlayHost';
 import { useOverlayStack } from './OverlayProvider';
-import { pointerStyles } from './pointerStyles';
 import { useBackPress } from './useBackPress';
 import { usePresentation } from './usePresentation';
 
@@ -69,7 +68,8 @@ export function Overlay({
         onAccessibilityEscape={onClose}
         collapsable={false}
         overflow="hidden"
-        style={[StyleSheet.absoluteFill, !isOpen && pointerStyles.none]}
+        pointerEvents={isOpen ? 'auto' : 'none'}
+        style={StyleSheet.absoluteFill}
         testID={testID}
       >
         <IsClosingContext value={!isOpen}>{content}</IsClosingContext>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Box } from '../box/Box';
+import { CompactText } from '../text/CompactText';
 import { useTheme } from '../theme/theme';
 import { useColumnStyle } from './useContentStyle';
 
@@ -25,7 +26,7 @@ export function Footer({ children, onHeightChange }: FooterProps) {
         onHeightChange?.(nativeEvent.layout.height)
       }
     >
-      {children}
+      <CompactText>{children}</CompactText>
     </Box>
   );
 }

@@ -12,8 +12,8 @@ import {
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
 
+import { useIsLargeText } from '../accessibility/useIsLargeText';
 import { Overlay, useIsOverlayClosing } from '../overlay/Overlay';
-import { pointerStyles } from '../overlay/pointerStyles';
 import { motion, sizes } from '../theme/metrics';
 import {
   SheetBackdrop,
@@ -41,10 +41,11 @@ function SheetPanel(props: SheetFrameProps) {
   const isClosing = useIsOverlayClosing();
   const animatedIndex = useSharedValue(-1);
   const { width, height } = useSafeAreaFrame();
+  const isLargeText = useIsLargeText();
   const insets = useSafeAreaInsets();
 
   const maxHeight =
-    size === 'half' && height > width
+    size === 'half' && height > width && !isLargeText
       ? height * HALF_HEIGHT_RATIO
       : height - insets.top - MIN_TOP_MARGIN;
   const snapPoints = useMemo(
@@ -77,12 +78,8 @@ function SheetPanel(props: SheetFrameProps) {
     <SheetPropsContext value={props}>
       <SheetBackdrop animatedIndex={animatedIndex} />
       <Animated.View
-        style={[
-          StyleSheet.absoluteFill,
-          pointerStyles.childrenOnly,
-          { marginHorizontal },
-          loweringStyle,
-        ]}
+        pointerEvents="box-none"
+        style={[StyleSheet.absoluteFill, { marginHorizontal }, loweringStyle]}
       >
         <BottomSheet
           ref={sheetRef}

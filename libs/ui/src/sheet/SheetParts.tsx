@@ -20,7 +20,9 @@ import { useLabels } from '../provider/labels';
 import { useRequiredContext } from '../provider/useRequiredContext';
 import { Footer } from '../screen/Footer';
 import { ScreenHeader } from '../screen/ScreenHeader';
+import { CompactText } from '../text/CompactText';
 import { motion } from '../theme/metrics';
+import { useTheme } from '../theme/theme';
 import { SheetPropsContext } from './sheetProps';
 
 export function SheetBackdrop({
@@ -47,9 +49,10 @@ export function SheetBackdrop({
 }
 
 export function SheetBackground({ style }: BottomSheetBackgroundProps) {
+  const { shadows } = useTheme();
   return (
     <Box
-      style={style}
+      style={[style, { boxShadow: shadows.floating }]}
       borderTopLeftRadius="sheet"
       borderTopRightRadius="sheet"
       backgroundColor="background"
@@ -78,7 +81,11 @@ export function SheetHandle() {
           <Box flex={1}>
             <ScreenHeader title={title} subtitle={subtitle} />
           </Box>
-          {headerAction ? <Box maxWidth="50%">{headerAction}</Box> : null}
+          {headerAction ? (
+            <Box maxWidth="50%">
+              <CompactText>{headerAction}</CompactText>
+            </Box>
+          ) : null}
           {hasCloseButton && (
             <IconButton
               icon={X}

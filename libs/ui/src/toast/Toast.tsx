@@ -3,7 +3,6 @@ import { ThemeProvider } from '@shopify/restyle';
 import { Box } from '../box/Box';
 import { Button } from '../button/Button';
 import { ToneIcon } from '../icon/ToneIcon';
-import { pointerStyles } from '../overlay/pointerStyles';
 import { useRequiredContext } from '../provider/useRequiredContext';
 import { Text } from '../text/Text';
 import { sizes } from '../theme/metrics';
@@ -31,7 +30,8 @@ export function Toast({
         borderWidth={1}
         borderColor="divider"
         backgroundColor="surfaceRaised"
-        style={[pointerStyles.childrenOnly, { boxShadow: shadows.floating }]}
+        pointerEvents="box-none"
+        style={{ boxShadow: shadows.floating }}
         testID="toast"
       >
         <Box
@@ -42,7 +42,7 @@ export function Toast({
           alignItems="center"
           gap="m"
           padding="m"
-          style={pointerStyles.none}
+          pointerEvents="none"
         >
           <ToneIcon tone={tone} />
           <Box flexShrink={1}>

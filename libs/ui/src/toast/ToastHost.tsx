@@ -5,7 +5,6 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useHasOpenOverlay } from '../overlay/OverlayProvider';
-import { pointerStyles } from '../overlay/pointerStyles';
 import { useFadeStyle } from '../overlay/useFadeStyle';
 import { usePresentation } from '../overlay/usePresentation';
 import { useRequiredContext } from '../provider/useRequiredContext';
@@ -34,9 +33,9 @@ function ToastLayer({ isVisible, children }: ToastLayerProps) {
 
   return (
     <Animated.View
+      pointerEvents="box-none"
       style={[
         styles.layer,
-        pointerStyles.childrenOnly,
         { left: spacing.gutter, right: spacing.gutter },
         hasOpenOverlay ? { top: insets.top + spacing.s } : { bottom: 0 },
         offsetStyle,
