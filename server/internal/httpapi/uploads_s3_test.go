@@ -116,18 +116,33 @@ func TestS3RetrySucceedsAfterConflictAtEndOfBody(t *testing.T) {
 }
 
 func TestS3WriteOnlyKeyDoesNotOverwriteWithoutConditionalWrites(t *testing.T) {
-	f := startS3Fixture(t, func(writer http.ResponseWriter, request *http.Request, next http.Handler) {
-		if request.Method == http.MethodPut {
-			ignoreConditions(writer, request, next)
-		} else {
-			relaytest.WriteS3Error(writer, http.StatusForbidden, "AccessDenied")
-		}
-	})
-	f.WriteFile(t, "a.txt", "first")
+	for name, handlePut := range map[string]relaytest.S3Interceptor{"ignored": ignoreConditions, "rejected": rejectConditions} {
+		t.Run(name, func(t *testing.T) {
+			f := startS3Fixture(t, func(writer http.ResponseWriter, request *http.Request, next http.Handler) {
+				if request.Method == http.MethodPut {
+					handlePut(writer, request, next)
+				} else {
+					relaytest.WriteS3Error(writer, http.StatusForbidden, "AccessDenied")
+				}
+			})
+			f.WriteFile(t, "a.txt", "first")
 
-	f.uploadText(t, "a.txt", "second")
+			response := f.uploadText(t, "a.txt", "second")
 
-	assert.Len(t, f.ReadFiles(t), 2)
+			assert.Equal(t, map[string]string{"a.txt": "first", response.Path: "second"}, f.ReadFiles(t))
+			assert.NotEqual(t, "a.txt", response.Path)
+		})
+	}
+}
+
+func TestS3EndpointThatAnswersEveryPathIsRefusedAfterFewRequests(t *testing.T) {
+	var requestCount atomic.Int64
+	f := startS3Fixture(t, func(http.ResponseWriter, *http.Request, http.Handler) { requestCount.Add(1) })
+
+	response := f.uploadText(t, "a.txt", "content")
+
+	assert.Equal(t, api.ErrorCodeDestinationRefused, response.Code)
+	assert.Less(t, requestCount.Load(), int64(30))
 }
 
 func TestS3ParallelUploadsAreKeptWithoutConditionalWrites(t *testing.T) {

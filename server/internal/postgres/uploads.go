@@ -5,6 +5,7 @@ import (
 	"errors"
 	"fmt"
 
+	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgconn"
 	"github.com/jackc/pgx/v5/pgxpool"
 
@@ -25,7 +26,8 @@ func NewUploadStore(pool *pgxpool.Pool) *UploadStore {
 // table needs no scheduled job.
 func (s *UploadStore) BeginAttempt(ctx context.Context, uploadID []byte) (relay.Attempt, error) {
 	attempt := relay.Attempt{UploadID: uploadID}
-	err := s.pool.QueryRow(ctx, `
+	batch := newAsynchronousCommitBatch()
+	batch.Queue(`
 		WITH expired AS (
 			DELETE FROM relay_uploads WHERE id IN (
 				SELECT id FROM relay_uploads
@@ -37,8 +39,10 @@ func (s *UploadStore) BeginAttempt(ctx context.Context, uploadID []byte) (relay.
 		ON CONFLICT (id) DO UPDATE SET attempt_number = relay_uploads.attempt_number + 1, attempted_at = now()
 		RETURNING attempt_number, name_suffix, is_complete`,
 		uploadID,
-	).Scan(&attempt.Number, &attempt.NameSuffix, &attempt.IsComplete)
-	if err != nil {
+	).QueryRow(func(row pgx.Row) error {
+		return row.Scan(&attempt.Number, &attempt.NameSuffix, &attempt.IsComplete)
+	})
+	if err := s.pool.SendBatch(ctx, batch).Close(); err != nil {
 		return relay.Attempt{}, fmt.Errorf("begin upload attempt: %w", err)
 	}
 	return attempt, nil
@@ -64,12 +68,22 @@ func (s *UploadStore) ReservePath(ctx context.Context, attempt relay.Attempt, na
 
 // EndAttempt releases the reservation of the latest attempt and records its outcome.
 func (s *UploadStore) EndAttempt(ctx context.Context, attempt relay.Attempt, isComplete bool) error {
-	_, err := s.pool.Exec(ctx, `
+	batch := newAsynchronousCommitBatch()
+	batch.Queue(`
 		UPDATE relay_uploads SET reserved_path_hash = NULL, is_complete = $3
 		WHERE id = $1 AND attempt_number = $2`,
 		attempt.UploadID, attempt.Number, isComplete)
-	if err != nil {
+	if err := s.pool.SendBatch(ctx, batch).Close(); err != nil {
 		return fmt.Errorf("end upload attempt %d: %w", attempt.Number, err)
 	}
 	return nil
+}
+
+// newAsynchronousCommitBatch returns a batch whose commit does not wait for the
+// disk. Only ReservePath must survive a database crash, because a retry can
+// find the file at the destination from the name suffix alone.
+func newAsynchronousCommitBatch() *pgx.Batch {
+	batch := &pgx.Batch{}
+	batch.Queue("SELECT set_config('synchronous_commit', 'off', true)")
+	return batch
 }

@@ -114,6 +114,12 @@ func TestParseSFTPDestinationNormalizesHost(t *testing.T) {
 	}
 }
 
+func TestParseSFTPDestinationTrimsLineBreakButNotSpaceFromPassword(t *testing.T) {
+	destination := parseSFTPFields(t, fieldValues{"password": " secret \r\n"})
+
+	assert.Equal(t, " secret ", destination.(*sftpDestination).login.password)
+}
+
 func TestSFTPPrefixIsAbsoluteOrRelativeToLoginDirectory(t *testing.T) {
 	for pathPrefix, expected := range map[string]string{
 		"":          "a.png",

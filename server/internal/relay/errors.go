@@ -40,6 +40,8 @@ var (
 		"The destination stopped responding.")
 	errDestinationFailed = newError(api.ErrorCodeDestinationUnavailable,
 		"The destination failed or closed the connection. Try again.")
+	errEveryNameTaken = newError(api.ErrorCodeDestinationRefused,
+		"The destination says that every file name is taken. Check that its address is the storage service's, not a website's.")
 	errRetryRequired = newError(api.ErrorCodeUploadConflict,
 		"The upload has to start over. Try again.")
 )

@@ -1,12 +1,10 @@
 package relay
 
 import (
-	"cmp"
 	"context"
 	"mime"
 	"net/http"
 	"path"
-	"slices"
 
 	"github.com/aws/aws-sdk-go-v2/service/s3"
 	"github.com/gabriel-vasile/mimetype"
@@ -15,14 +13,16 @@ import (
 // tokenMetadataKey marks an object, so that a retry of its upload recognizes it.
 const tokenMetadataKey = "tiledrop-upload"
 
-// conditionalWriteServers are the Server headers of the services that are
-// known to enforce If-None-Match. Some others accept it and overwrite.
-var conditionalWriteServers = []string{"AmazonS3", "MinIO"}
+// amazonServerHeader names the one service that is known to enforce
+// If-None-Match in every version. Some others accept it and overwrite.
+const amazonServerHeader = "AmazonS3"
 
 type s3Session struct {
 	factory     *s3ClientFactory
 	destination *s3Destination
 	client      *s3.Client
+	// needsConditionalWrite reports that a key was taken to be free without being seen.
+	needsConditionalWrite bool
 }
 
 func (d *s3Destination) openSession(_ context.Context, service *Service) (session, error) {
@@ -78,7 +78,7 @@ func (s *s3Session) publishFile(ctx context.Context, file *outgoingFile, key str
 		ContentType:   new(detectContentType(key, file.body.head)),
 		Metadata:      map[string]string{tokenMetadataKey: file.getToken()},
 	}
-	if s.factory.supportsConditionalWrites(s.destination) {
+	if s.needsConditionalWrite || s.factory.supportsConditionalWrites(s.destination) {
 		input.IfNoneMatch = new("*")
 	}
 
@@ -86,7 +86,10 @@ func (s *s3Session) publishFile(ctx context.Context, file *outgoingFile, key str
 	switch status := getS3Response(err).StatusCode; {
 	case status == http.StatusNotImplemented && input.IfNoneMatch != nil:
 		s.factory.disableConditionalWrites(s.destination)
-		return s.publishUnconditionally(ctx, file, key)
+		if s.needsConditionalWrite {
+			return errRetryRequired
+		}
+		return s.publishFile(ctx, file, key)
 	case status == http.StatusPreconditionFailed:
 		if _, token, err := s.headObject(ctx, key); err != nil || token == file.getToken() {
 			return err
@@ -95,16 +98,6 @@ func (s *s3Session) publishFile(ctx context.Context, file *outgoingFile, key str
 	default:
 		return classifyS3Error(err)
 	}
-}
-
-// publishUnconditionally inspects key again, because the first inspection may
-// have relied on If-None-Match.
-func (s *s3Session) publishUnconditionally(ctx context.Context, file *outgoingFile, key string) error {
-	state, err := s.inspectPath(ctx, file, key)
-	if err != nil || state != pathFree {
-		return cmp.Or(err, errPathTaken)
-	}
-	return s.publishFile(ctx, file, key)
 }
 
 func (s *s3Session) removeFile(ctx context.Context, key string) error {
@@ -125,7 +118,8 @@ func (s *s3Session) headObject(ctx context.Context, key string) (pathState, stri
 	case !isRefusalStatus(response.StatusCode):
 		return pathUnknown, "", classifyS3Error(err)
 	// The key is write-only, or PutObject will report the cause of the refusal.
-	case slices.Contains(conditionalWriteServers, response.Server) && s.factory.supportsConditionalWrites(s.destination):
+	case response.Server == amazonServerHeader && s.factory.supportsConditionalWrites(s.destination):
+		s.needsConditionalWrite = true
 		return pathFree, "", nil
 	default:
 		return pathUnknown, "", nil

@@ -103,9 +103,9 @@ func parseLogin(fields api.SFTPDestination, hostURL *url.URL) (sshLogin, error) 
 	login := sshLogin{
 		address:    net.JoinHostPort(hostname, port),
 		user:       cmp.Or(strings.TrimSpace(fields.User), hostURL.User.Username()),
-		password:   fields.Password,
+		password:   strings.Trim(fields.Password, "\r\n"),
 		privateKey: strings.TrimSpace(fields.PrivateKey),
-		passphrase: fields.Passphrase,
+		passphrase: strings.Trim(fields.Passphrase, "\r\n"),
 	}
 	if fields.HostKey != nil {
 		login.hostKey = *fields.HostKey

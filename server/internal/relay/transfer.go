@@ -16,7 +16,7 @@ const (
 	minRandomSuffix = 100_000_000
 	maxRandomSuffix = 999_999_999
 	maxSuffixStep   = 1 << 20
-	// maxCandidateCount bounds the work for a destination that reports every path as taken.
+	// maxCandidateCount bounds the paths that an upload can lose to parallel uploads.
 	maxCandidateCount = 100
 )
 
@@ -67,13 +67,16 @@ func (t transfer) storeFile(ctx context.Context) (int, error) {
 // otherwise the next suffix to try.
 func (t transfer) publishWithSuffix(ctx context.Context, suffix int) (int, error) {
 	isRandom := suffix >= minRandomSuffix
+	isNewRandom := isRandom && suffix != t.file.attempt.NameSuffix
 	state, err := t.reservePath(ctx, suffix)
 	switch {
 	case err != nil:
 		return 0, err
-	case state == pathTaken:
+	case state == pathTaken && isNewRandom:
+		return 0, errEveryNameTaken
+	case state == pathTaken && !isRandom:
 		return t.findFreeSuffix(ctx, suffix)
-	case state == pathUnknown && !isRandom:
+	case state == pathTaken, state == pathUnknown && !isRandom:
 		return generateRandomSuffix(), nil
 	}
 
@@ -81,7 +84,9 @@ func (t transfer) publishWithSuffix(ctx context.Context, suffix int) (int, error
 	switch {
 	case !errors.Is(err, errPathTaken):
 		return suffix, err
-	case isRandom && suffix == t.file.attempt.NameSuffix:
+	case isNewRandom:
+		return 0, errEveryNameTaken
+	case isRandom:
 		// Only an earlier attempt of this upload knows the random suffix.
 		return suffix, nil
 	default:

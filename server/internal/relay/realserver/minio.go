@@ -22,8 +22,9 @@ const startupAttemptCount = 10
 // MinIO is a running server with one empty bucket.
 type MinIO struct {
 	*testprocess.Process
-	Destination api.S3Destination
-	Client      *s3.Client
+	Destination     api.S3Destination
+	Client          *s3.Client
+	BucketDirectory string
 }
 
 // StartMinIO starts a server that keeps its files below directory.
@@ -39,7 +40,8 @@ func StartMinIO(ctx context.Context, directory string) (*MinIO, error) {
 		AccessKeyID:     rand.Text(),
 		SecretAccessKey: rand.Text(),
 	}
-	command := exec.CommandContext(ctx, "minio", "server", "--quiet", "--address", address, filepath.Join(directory, "minio"))
+	dataDirectory := filepath.Join(directory, "minio")
+	command := exec.CommandContext(ctx, "minio", "server", "--quiet", "--address", address, dataDirectory)
 	command.Env = []string{
 		"HOME=" + directory,
 		"MINIO_ROOT_USER=" + destination.AccessKeyID,
@@ -64,5 +66,5 @@ func StartMinIO(ctx context.Context, directory string) (*MinIO, error) {
 		process.Stop()
 		return nil, fmt.Errorf("create bucket %q: %w", destination.Bucket, err)
 	}
-	return &MinIO{Process: process, Destination: destination, Client: client}, nil
+	return &MinIO{Process: process, Destination: destination, Client: client, BucketDirectory: filepath.Join(dataDirectory, destination.Bucket)}, nil
 }
