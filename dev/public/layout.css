@@ -158,3 +158,10 @@ body::after {
 .system-sheet::backdrop {
   background: rgb(0 0 0 / 45%);
 }
+
+/* A browser scrolls a clipped container to reveal an element that is still
+   sliding in, which would leave a sheet displaced. A phone does not. */
+[role='dialog'],
+[role='dialog'] [style*='overflow: hidden'] {
+  overflow: clip !important;
+}

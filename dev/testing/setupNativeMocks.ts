@@ -13,3 +13,12 @@ jest.mock(
 );
 
 setUpTests();
+
+/** @gorhom/bottom-sheet prints these whenever Jest renders a sheet. */
+const SHEET_WARNINGS =
+  /scrollable node handle id|Dependencies should only be used on the web/i;
+
+const printWarning = console.warn;
+console.warn = (...parts) => {
+  if (!SHEET_WARNINGS.test(String(parts[0]))) printWarning(...parts);
+};

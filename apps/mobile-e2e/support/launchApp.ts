@@ -46,7 +46,17 @@ export async function launchApp(
     fontScale: String(fontScale),
     deferMount: '',
   });
-  await page.goto(`${getServers().previewUrl}/?${parameters}`);
+  const [bundle] = await Promise.all([
+    page.waitForResponse(
+      (response) => response.request().resourceType() === 'script',
+      { timeout: 0 }
+    ),
+    page.goto(`${getServers().previewUrl}/?${parameters}`),
+  ]);
+  if (!bundle.ok()) {
+    const { message } = await (await page.request.get(bundle.url())).json();
+    throw new Error(`The preview does not bundle: ${message}`);
+  }
   await mountApp(page, seed);
   return createPhone(page);
 }
