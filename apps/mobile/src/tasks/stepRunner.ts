@@ -1,7 +1,6 @@
 import type { ActionContext, ItemBatch, StepResult } from '../actions/action';
 import { acceptsItem } from '../actions/chain';
 import { getAction } from '../actions/registry';
-import type { Failure } from '../models/failure';
 import { getItemKind } from '../models/itemKind';
 import type { Step } from '../models/step';
 import type { TaskItem } from '../models/taskItem';

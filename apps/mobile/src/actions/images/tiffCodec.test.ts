@@ -59,6 +59,26 @@ test('keeps the alpha of a grey image', async () => {
   );
 });
 
+test('decodes a grey image with JPEG compression', async () => {
+  const source = sharp(await createTestImage({ width: 40, height: 30 }));
+  const file = await source
+    .toColourspace('b-w')
+    .tiff({ compression: 'jpeg' })
+    .toBuffer();
+  const expectedPixels = await sharp(file)
+    .toColourspace('srgb')
+    .ensureAlpha()
+    .raw()
+    .toBuffer();
+
+  const { pixels } = decodeTiff(new Uint8Array(file)).image;
+
+  const errors = pixels.map((value, index) =>
+    Math.abs(value - expectedPixels[index])
+  );
+  expect(Math.max(...errors)).toBeLessThanOrEqual(2);
+});
+
 test('refuses a file whose pixels are cut off', () => {
   const header = encodeTiffHeader({ width: 10, height: 10 });
 

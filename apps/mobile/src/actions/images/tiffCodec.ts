@@ -1,7 +1,7 @@
 import * as UTIF from 'utif2';
 
 import { AppError } from '../../models/failure';
-import type { RgbaImage, Size } from '../../models/image';
+import type { Size } from '../../models/image';
 import { applyOrientation, unpremultiplyAlpha } from './pixels';
 
 // The codec holds the file and its pixels in memory at once.
@@ -139,6 +139,10 @@ export function decodeTiff(bytes: Uint8Array<ArrayBuffer>) {
     const height = readValue(page, TAG.height, 0);
     assertTiffSize({ width, height });
 
+    // utif2 expands a grey JPEG strip to three samples a pixel.
+    if (readValue(page, TAG.compression, 1) === JPEG_COMPRESSION) {
+      page[TAG.samplesPerPixel] = [3];
+    }
     UTIF.decodeImage(bytes.buffer, page);
     const image = applyOrientation(
       { width, height, pixels: readPixels(page) },
