@@ -1,6 +1,7 @@
 import { App } from '@tiledrop/mobile/src/app/App';
 import { createDeviceServices } from '@tiledrop/mobile/src/device/createDeviceServices';
 import { createRuntime } from '@tiledrop/mobile/src/runtime/createRuntime';
+import { createStores } from '@tiledrop/mobile/src/stores/createStores';
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 
@@ -15,5 +16,6 @@ const runtime = createRuntime({
   ...createDeviceServices({ apiUrl: getApiUrl(hostname) }),
   billing: createDevMenuBilling(),
 });
+const stores = createStores(runtime);
 
-registerRootComponent(() => <App runtime={runtime} />);
+registerRootComponent(() => <App runtime={runtime} stores={stores} />);

@@ -3,6 +3,7 @@ import {
   createRuntime,
   type Runtime,
 } from '@tiledrop/mobile/src/runtime/createRuntime';
+import { createStores } from '@tiledrop/mobile/src/stores/createStores';
 import { registerRootComponent } from 'expo';
 import type { ReactNode } from 'react';
 import { createRoot } from 'react-dom/client';
@@ -55,7 +56,10 @@ export async function startApp({
   deliverLaunchIntent(services);
 
   const runtime = createRuntime(services);
-  const mountApp = () => registerRootComponent(() => <App runtime={runtime} />);
+  const mountApp = () => {
+    const stores = createStores(runtime);
+    registerRootComponent(() => <App runtime={runtime} stores={stores} />);
+  };
   if (!isMountDeferred) mountApp();
 
   const Panel = window.frameElement ? DevPanel : CollapsibleDevPanel;

@@ -12,6 +12,7 @@ export type StartupProblem = DatabaseProblem | 'storageFull';
 
 export interface StartupState {
   status: 'loading' | 'ready' | 'failed';
+  /** Stays set during a retry. */
   problem: StartupProblem | null;
   /** Starts the app, or retries after a failure. It never rejects. */
   start(): Promise<void>;
@@ -47,12 +48,12 @@ export function createStartupStore(
 
   return createStore<StartupState>((set) => {
     async function loadStores() {
-      set({ status: 'loading', problem: null });
+      set({ status: 'loading' });
       try {
         await runtime.start();
         await loadFirstScreen(stores);
         // The first screen does not wait for the tiles of the other grids.
-        set({ status: 'ready' });
+        set({ status: 'ready', problem: null });
         await stores.tiles.getState().loadAllTiles();
         onLoaded();
       } catch (error) {
