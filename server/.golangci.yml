@@ -17,6 +17,11 @@ linters:
     - unconvert
     - usestdlibvars
     - usetesting
+  settings:
+    gocritic:
+      disabled-checks:
+        # Tests use untrimmed input as map keys on purpose.
+        - mapKey
   exclusions:
     presets:
       # Unchecked errors of Close, Remove and printing.

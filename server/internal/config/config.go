@@ -19,7 +19,7 @@ type Config struct {
 	ListenAddress        string         `env:"LISTEN_ADDRESS" envDefault:":8080"`
 	TrustedProxies       []string       `env:"TRUSTED_PROXIES"`
 	CORSOrigins          []string       `env:"CORS_ORIGINS"`
-	RateLimitPerMinute   int            `env:"RATE_LIMIT_PER_MINUTE" envDefault:"1000"`
+	RateLimitPerMinute   int            `env:"RATE_LIMIT_PER_MINUTE" envDefault:"2000"`
 	MaxConcurrentUploads int            `env:"MAX_CONCURRENT_UPLOADS" envDefault:"128"`
 	IdleTimeout          time.Duration  `env:"IDLE_TIMEOUT" envDefault:"30s"`
 	ShutdownTimeout      time.Duration  `env:"SHUTDOWN_TIMEOUT" envDefault:"25s"`
