@@ -1,7 +1,9 @@
 import type { Step } from '../models/step';
 import { tileDraftSchema, type TileDraft } from '../models/tile';
+import type { Services } from '../services/services';
 import type { StepReferences } from './action';
 import { findBrokenStepIndex } from './chain';
+import { canWriteFormat } from './images/imageProcessor';
 import { findStepProblem } from './tileStatus';
 
 function startsAsItsKind({ kind, steps: [step] }: TileDraft): boolean {
@@ -40,10 +42,25 @@ function listStepIssues(steps: readonly Step[], references: StepReferences) {
   });
 }
 
-/** Returns the Tile Editor's schema, which also requires every reference. */
-export function createTileFormSchema(references: StepReferences) {
+function listFormatIssues(steps: readonly Step[], services: Services) {
+  return steps.flatMap((step, index) =>
+    step.type === 'convertImage' && !canWriteFormat(services, step.format)
+      ? { path: ['steps', index, 'format'], message: 'unsupportedFormat' }
+      : []
+  );
+}
+
+/** Returns the Tile Editor's schema, which accepts only a tile that can run. */
+export function createTileFormSchema(
+  references: StepReferences,
+  services: Services
+) {
   return storedTileSchema.superRefine(({ steps }, context) => {
-    for (const issue of listStepIssues(steps, references)) {
+    const issues = [
+      ...listStepIssues(steps, references),
+      ...listFormatIssues(steps, services),
+    ];
+    for (const issue of issues) {
       context.addIssue({ code: 'custom', ...issue });
     }
   });

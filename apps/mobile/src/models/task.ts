@@ -12,7 +12,11 @@ export type WaitReason =
   'capacity' | 'network' | 'retry' | 'foreground' | 'subscription';
 
 export type TaskRemedy =
-  'chooseDirectory' | 'confirmHostKey' | 'editDestination' | 'retry';
+  | 'chooseDirectory'
+  | 'confirmHostKey'
+  | 'editDestination'
+  | 'editTile'
+  | 'retry';
 
 /** Holds copies of the tile's settings, because a task outlives its tile. */
 export interface TaskConfig {
@@ -86,6 +90,7 @@ export function getTaskRemedy(task: Task): TaskRemedy | null {
   const { failure } = task;
   if (!failure || !canRetryTask(task)) return null;
   if (failure.code === 'directoryAccessLost') return 'chooseDirectory';
+  if (failure.code === 'destinationMissing') return 'editTile';
   if (failure.hostKeyChallenge) return 'confirmHostKey';
   return DESTINATION_FAILURE_CODES.has(failure.serverCode ?? failure.code)
     ? 'editDestination'

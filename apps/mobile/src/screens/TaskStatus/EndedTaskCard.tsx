@@ -1,0 +1,73 @@
+import { Text } from '@tiledrop/ui';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { describeFailure } from '../../i18n/errorText';
+import { describeItemResult } from '../../i18n/taskText';
+import type { Task } from '../../models/task';
+import { EndedTaskActions } from './EndedTaskActions';
+import { EndedTaskStatus } from './EndedTaskStatus';
+import { LinkRow } from './LinkRow';
+import { RemedyButton } from './RemedyButton';
+import { TaskButton } from './TaskButton';
+import { TaskCard } from './TaskCard';
+import type { TaskSheet } from './taskSheet';
+
+interface EndedTaskCardProps {
+  task: Task;
+  onOpenSheet: (sheet: TaskSheet) => void;
+  onShowItems: (taskId: string) => void;
+}
+
+export const EndedTaskCard = memo(function EndedTaskCard({
+  task,
+  onOpenSheet,
+  onShowItems,
+}: EndedTaskCardProps) {
+  const { t } = useTranslation();
+  const { failure, result, itemCount } = task;
+  // An item that failed as the task did would only repeat the task's message.
+  const previewItems = (result?.previewItems ?? []).filter(
+    (item) => item.link || !failure || item.failure?.code !== failure.code
+  );
+
+  return (
+    <TaskCard
+      task={task}
+      status={<EndedTaskStatus task={task} />}
+      actions={<EndedTaskActions task={task} onOpenSheet={onOpenSheet} />}
+    >
+      {previewItems.map((item) =>
+        item.link ? (
+          <LinkRow
+            key={item.id}
+            link={item.link}
+            format={task.linkFormat}
+            onOpenMenu={() => onOpenSheet({ type: 'linkMenu', task, item })}
+            paddingStart="m"
+            borderRadius="input"
+            backgroundColor="surfaceRaised"
+          />
+        ) : (
+          <Text key={item.id} variant="detail">
+            {describeItemResult(item)}
+          </Text>
+        )
+      )}
+      {failure && (
+        <>
+          <Text variant="detail" color="error">
+            {describeFailure(failure)}
+          </Text>
+          <RemedyButton task={task} onOpenSheet={onOpenSheet} />
+        </>
+      )}
+      {itemCount > Math.max(1, previewItems.length) && (
+        <TaskButton
+          label={t('tasks.showItems', { count: itemCount })}
+          onPress={() => onShowItems(task.id)}
+        />
+      )}
+    </TaskCard>
+  );
+});

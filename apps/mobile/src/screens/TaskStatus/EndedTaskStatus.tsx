@@ -1,0 +1,33 @@
+import { Text } from '@tiledrop/ui';
+import { useTranslation } from 'react-i18next';
+
+import { describeItemCount } from '../../i18n/itemText';
+import type { Task } from '../../models/task';
+
+const timeFormat = new Intl.DateTimeFormat(undefined, {
+  hour: 'numeric',
+  minute: '2-digit',
+});
+
+/** Renders a line such as `2 items · Done, 1 skipped · 9:38`. */
+export function EndedTaskStatus({ task }: { task: Task }) {
+  const { t } = useTranslation();
+  const { succeededCount = 0, skippedCount = 0 } = task.result ?? {};
+  const didSucceed = task.state === 'succeeded';
+
+  return (
+    <Text variant="detail">
+      {describeItemCount(task.itemCount)}
+      {' · '}
+      <Text variant="detail" color={didSucceed ? 'success' : 'textMuted'}>
+        {t(`actions.taskStates.${task.state}`)}
+      </Text>
+      {didSucceed
+        ? skippedCount > 0 && t('tasks.skippedCount', { count: skippedCount })
+        : succeededCount > 0 &&
+          t('tasks.succeededCount', { count: succeededCount })}
+      {' · '}
+      {timeFormat.format(task.endedAt ?? task.createdAt)}
+    </Text>
+  );
+}

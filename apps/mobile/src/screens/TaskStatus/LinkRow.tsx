@@ -1,0 +1,71 @@
+import {
+  Box,
+  IconButton,
+  PressableBox,
+  sizes,
+  Text,
+  type BoxProps,
+} from '@tiledrop/ui';
+import Copy from 'lucide-react-native/icons/copy';
+import { useTranslation } from 'react-i18next';
+
+import { useHistoryStore } from '../../hooks/storeHooks';
+import { useRunAction } from '../../hooks/useRunAction';
+import type { Link, LinkFormat } from '../../models/link';
+
+interface LinkRowProps extends BoxProps {
+  link: Link;
+  format: LinkFormat;
+  onOpenMenu: () => void;
+}
+
+export function LinkRow({
+  link,
+  format,
+  onOpenMenu,
+  ...boxProps
+}: LinkRowProps) {
+  const { t } = useTranslation();
+  const runAction = useRunAction();
+  const copyLinks = useHistoryStore((state) => state.copyLinks);
+  const displayUrl = link.url.replace(/^https?:\/\//, '');
+
+  return (
+    <Box flexDirection="row" alignItems="center" {...boxProps}>
+      <PressableBox
+        accessibilityHint={t('tasks.links.optionsHint')}
+        onPress={onOpenMenu}
+        flex={1}
+        justifyContent="center"
+        minHeight={sizes.touchTarget}
+        paddingVertical="s"
+      >
+        <Text
+          variant="label"
+          color="accent"
+          numberOfLines={1}
+          ellipsizeMode="middle"
+        >
+          {displayUrl}
+        </Text>
+        {link.title ? (
+          <Text
+            variant="caption"
+            color="textMuted"
+            numberOfLines={1}
+            ellipsizeMode="middle"
+          >
+            {link.title}
+          </Text>
+        ) : null}
+      </PressableBox>
+      <IconButton
+        icon={Copy}
+        iconSize={18}
+        color="accent"
+        label={t('tasks.links.copyUrl', { url: displayUrl })}
+        onPress={() => runAction(() => copyLinks([link], format))}
+      />
+    </Box>
+  );
+}

@@ -1,0 +1,45 @@
+import { Box, Sheet, Text } from '@tiledrop/ui';
+import { useTranslation } from 'react-i18next';
+import QRCode from 'react-native-qrcode-svg';
+
+const CODE_SIZE = 208;
+
+interface QrCodeSheetProps {
+  /** Null closes the sheet. */
+  url: string | null;
+  onClose: () => void;
+}
+
+export function QrCodeSheet({ url, onClose }: QrCodeSheetProps) {
+  const { t } = useTranslation();
+  return (
+    <Sheet
+      isOpen={url !== null}
+      onClose={onClose}
+      title={t('tasks.qrCode.title')}
+      hasCloseButton
+    >
+      {url !== null && (
+        <Box alignItems="center" gap="l" paddingVertical="s">
+          {/* Scanners need a light margin around the code in dark mode too. */}
+          <Box
+            accessible
+            role="img"
+            aria-label={t('tasks.qrCode.label', { url })}
+            padding="xl"
+            borderRadius="sheet"
+            borderWidth={1}
+            borderColor="divider"
+            backgroundColor="onTile"
+          >
+            {/* The lowest error correction fits the longest URL. */}
+            <QRCode value={url} size={CODE_SIZE} ecl="L" />
+          </Box>
+          <Text variant="label" textAlign="center" maxWidth="100%" selectable>
+            {url}
+          </Text>
+        </Box>
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,80 @@
+import { Box, Chip, PickerField, TextField } from '@tiledrop/ui';
+import TextCursorInput from 'lucide-react-native/icons/text-cursor-input';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  DEFAULT_NAME_TEMPLATE,
+  NAME_TEMPLATE_TOKENS,
+  previewNameTemplate,
+} from '../../models/nameTemplate';
+import type { StepFieldProps } from './stepFieldProps';
+
+const INSERTABLE_TEXTS = [...NAME_TEMPLATE_TOKENS, '/'];
+
+export function NameTemplateField({
+  step,
+  onChange,
+  getError,
+}: StepFieldProps<'copy' | 'move' | 'cloudUpload' | 'sftpUpload'>) {
+  const { t } = useTranslation();
+  const template = step.nameTemplate;
+  const [isExpanded, setIsExpanded] = useState(
+    template !== DEFAULT_NAME_TEMPLATE
+  );
+  const selection = useRef({ start: template.length, end: template.length });
+
+  function insertText(text: string) {
+    const { start, end } = selection.current;
+    const caretIndex = start + text.length;
+    selection.current = { start: caretIndex, end: caretIndex };
+    onChange({
+      ...step,
+      nameTemplate: template.slice(0, start) + text + template.slice(end),
+    });
+  }
+
+  if (!isExpanded && template === DEFAULT_NAME_TEMPLATE) {
+    return (
+      <PickerField
+        label={t('editor.nameTemplate.label')}
+        icon={TextCursorInput}
+        value={t('editor.nameTemplate.original')}
+        actionLabel={t('common.change')}
+        onPress={() => setIsExpanded(true)}
+      />
+    );
+  }
+
+  const example = previewNameTemplate(template);
+  return (
+    <Box gap="xs">
+      <TextField
+        label={t('editor.nameTemplate.label')}
+        value={template}
+        placeholder={DEFAULT_NAME_TEMPLATE}
+        onChangeText={(nameTemplate) => onChange({ ...step, nameTemplate })}
+        onSelectionChange={({ nativeEvent }) => {
+          selection.current = nativeEvent.selection;
+        }}
+        hint={
+          example ? t('editor.nameTemplate.example', { example }) : undefined
+        }
+        error={getError('nameTemplate')}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="done"
+      />
+      <Box flexDirection="row" flexWrap="wrap" columnGap="s">
+        {INSERTABLE_TEXTS.map((text) => (
+          <Chip
+            key={text}
+            label={text}
+            aria-label={t('editor.nameTemplate.insert', { text })}
+            onPress={() => insertText(text)}
+          />
+        ))}
+      </Box>
+    </Box>
+  );
+}

@@ -1,0 +1,120 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { Banner, Button, FormScreen, Notice, ScreenHeader } from '@tiledrop/ui';
+import Lock from 'lucide-react-native/icons/lock';
+import { useEffect, useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { producesLinks } from '../../actions/chain';
+import { createTileFormSchema } from '../../actions/tileForm';
+import { ControlledTextField } from '../../components/ControlledTextField';
+import { DiscardChangesSheet } from '../../components/DiscardChangesSheet';
+import { useStepReferences, useTileStatus } from '../../hooks/selectorHooks';
+import { useRunExclusiveAction } from '../../hooks/useRunExclusiveAction';
+import { useServices, useStores } from '../../hooks/useRuntime';
+import { MAX_LABEL_LENGTH, type Tile, type TileDraft } from '../../models/tile';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { ColorField } from './ColorField';
+import { DeleteTileButton } from './DeleteTileButton';
+import { IconField } from './IconField';
+import { LinkFormatField } from './LinkFormatField';
+import { ShortcutRow } from './ShortcutRow';
+import { StepList } from './StepList';
+import { TilePreview } from './TilePreview';
+import { useSuggestedLabel } from './useSuggestedLabel';
+
+export function TileForm({ tile, isNew }: { tile: Tile; isNew: boolean }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const services = useServices();
+  const { tiles } = useStores();
+  const references = useStepReferences();
+  const [runAction] = useRunExclusiveAction();
+  const [isFinished, setIsFinished] = useState(false);
+  const form = useForm<TileDraft>({
+    resolver: zodResolver(createTileFormSchema(references, services)),
+    defaultValues: tile,
+    mode: 'onChange',
+  });
+  const { control, getFieldState, trigger } = form;
+  const { errors, isDirty, isSubmitted, isSubmitting } = form.formState;
+  const draft = useWatch({ control, compute: (values: TileDraft) => values });
+  const isLocked = useTileStatus(draft, true) === 'locked';
+  useSuggestedLabel(form, draft);
+
+  // A tap on an unfinished tile leads here, so show at once what it lacks.
+  // Editing a destination can also resolve an error.
+  useEffect(() => {
+    if (!isNew || getFieldState('steps').invalid) void trigger('steps');
+  }, [isNew, references, getFieldState, trigger]);
+
+  // Leaves after the render that disables the discard guard.
+  useEffect(() => {
+    if (isFinished) navigation.goBack();
+  }, [isFinished, navigation]);
+
+  async function finishEditing(action: () => Promise<void>) {
+    if (await runAction(action)) setIsFinished(true);
+  }
+
+  const saveTile = form.handleSubmit(
+    (values) => finishEditing(() => tiles.getState().saveTile(tile.id, values)),
+    () => services.playHaptic('error')
+  );
+
+  return (
+    <FormScreen
+      header={
+        <ScreenHeader
+          title={t(isNew ? 'editor.newTitle' : 'editor.title')}
+          onBack={navigation.goBack}
+          actions={
+            <DeleteTileButton
+              tile={tile}
+              onDelete={() =>
+                finishEditing(() => tiles.getState().deleteTile(tile.id))
+              }
+            />
+          }
+        />
+      }
+      footer={
+        <>
+          {isSubmitted && errors.steps && (
+            <Notice tone="error" message={t('editor.invalid')} />
+          )}
+          <Button
+            label={t('common.save')}
+            isLoading={isSubmitting}
+            onPress={() => saveTile()}
+          />
+        </>
+      }
+    >
+      <TilePreview draft={draft} />
+      <ControlledTextField
+        control={control}
+        name="label"
+        label={t('editor.label')}
+        characterLimit={MAX_LABEL_LENGTH}
+        enterKeyHint="done"
+      />
+      <ColorField control={control} />
+      <IconField control={control} />
+      <StepList form={form} />
+      {isLocked && (
+        <Banner
+          icon={Lock}
+          message={t('editor.locked')}
+          action={{
+            label: t('common.subscribe'),
+            onPress: () => navigation.navigate('Subscription'),
+          }}
+        />
+      )}
+      {producesLinks(draft.steps) && <LinkFormatField control={control} />}
+      <ShortcutRow tile={tile} />
+      <DiscardChangesSheet hasChanges={isDirty && !isFinished} />
+    </FormScreen>
+  );
+}
