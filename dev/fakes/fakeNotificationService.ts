@@ -24,6 +24,11 @@ export function createFakeNotificationService(
       }
       return getPermission();
     },
+    async openSettings() {
+      device.setState(({ launches }) => ({
+        launches: [...launches, { kind: 'settings', target: 'notifications' }],
+      }));
+    },
     async showProgress(progressNotification) {
       if (getPermission() === 'granted')
         device.setState({ progressNotification });

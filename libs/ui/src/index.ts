@@ -6,6 +6,7 @@ export { ButtonRow } from './button/ButtonRow';
 export { IconButton } from './button/IconButton';
 export { Card } from './card/Card';
 export { CardList } from './card/CardList';
+export { CardListCell } from './card/CardListCell';
 export { Chip } from './chip/Chip';
 export { ChipGroup } from './chip/ChipGroup';
 export { ConfirmSheet } from './confirmSheet/ConfirmSheet';

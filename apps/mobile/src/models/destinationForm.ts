@@ -96,6 +96,17 @@ export function createDestinationFormValues(
   };
 }
 
+/** Moves the parts of a host typed as a URL into their own fields. */
+export function splitHostField(values: DestinationFormValues) {
+  const address = parseSftpAddress(values.host);
+  return {
+    host: address.host,
+    port: address.port || values.port.trim() || DEFAULT_SFTP_PORT,
+    user: values.user.trim() || address.user,
+    pathPrefix: values.pathPrefix.trim() || address.path,
+  };
+}
+
 /** Normalises the typed values. The result holds no secret. */
 export function buildDestinationConfig(
   values: DestinationFormValues
@@ -117,8 +128,8 @@ export function buildDestinationConfig(
       pathPrefix: normalizeKeyPrefix(values.pathPrefix) || path,
     };
   }
-  const { host, ...address } = parseSftpAddress(values.host);
-  const port = Number(address.port || values.port.trim() || DEFAULT_SFTP_PORT);
+  const { host, ...address } = splitHostField(values);
+  const port = Number(address.port);
   const { trustedHost } = values;
   const isTrusted = trustedHost?.host === host && trustedHost.port === port;
   return {
@@ -127,11 +138,16 @@ export function buildDestinationConfig(
     urlBase,
     host,
     port,
-    user: values.user.trim() || address.user,
+    user: address.user,
     authMethod: values.authMethod,
-    pathPrefix: normalizeRemotePath(values.pathPrefix.trim() || address.path),
+    pathPrefix: normalizeRemotePath(address.pathPrefix),
     hostKey: isTrusted ? trustedHost.presentedKey : null,
   };
+}
+
+export function needsHostKey(values: DestinationFormValues): boolean {
+  const config = buildDestinationConfig(values);
+  return config.type === 'sftp' && config.hostKey === null;
 }
 
 type SecretSelection =

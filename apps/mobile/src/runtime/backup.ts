@@ -1,4 +1,3 @@
-import { findSetupProblem } from '../actions/tileStatus';
 import type { Repositories } from '../database/database';
 import { createDestination, type Destination } from '../models/destination';
 import type { ResizePreset } from '../models/preset';
@@ -12,13 +11,11 @@ import {
 } from './backupFile';
 
 export interface ImportSummary {
-  gridCount: number;
+  gridIds: string[];
   tileCount: number;
   /** Leaves out the presets that the phone had already. */
   presetCount: number;
   destinationCount: number;
-  /** Counts the tiles that need a directory, a secret or another setting. */
-  unfinishedTileCount: number;
 }
 
 /** A directory grant holds only on the phone that it was given on. */
@@ -119,23 +116,19 @@ export async function applyBackup(
     return removeDirectory(step);
   }
 
-  const references = {
-    presets: [...presetsByFileId.values()],
-    destinations: [...destinationsByFileId.values()],
-  };
   const shortcutTiles = await transaction.tiles.listShortcutTiles();
   const takenShortcuts = new Set(shortcutTiles.map(({ shortcut }) => shortcut));
-  const summary = {
-    gridCount: backup.grids.length,
+  const summary: ImportSummary = {
+    gridIds: [],
     destinationCount: backup.destinations.length,
     presetCount,
     tileCount: 0,
-    unfinishedTileCount: 0,
   };
 
   for (const { name, tiles } of backup.grids) {
     const gridId = generateUuid();
     await transaction.grids.appendGrid(gridId, name);
+    summary.gridIds.push(gridId);
     for (const { shortcut, ...draft } of tiles) {
       const steps = draft.steps.map(relinkStep);
       const isShortcutFree =
@@ -151,7 +144,6 @@ export async function applyBackup(
         shortcut: isShortcutFree ? shortcut : null,
       });
       summary.tileCount += 1;
-      if (findSetupProblem(steps, references)) summary.unfinishedTileCount += 1;
     }
   }
   return summary;

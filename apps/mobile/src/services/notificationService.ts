@@ -18,6 +18,8 @@ export interface ProgressNotification extends NotificationContent {
 export interface NotificationService {
   getPermission(): Promise<NotificationPermission>;
   requestPermission(): Promise<NotificationPermission>;
+  /** Opens the app's system settings, where a denial can be reversed. */
+  openSettings(): Promise<void>;
   /**
    * Shows or updates the one persistent progress indicator. On Android it also
    * keeps the process alive, with or without the permission.

@@ -10,6 +10,7 @@ import type { KeyCombination } from '../models/keyCombination';
 import {
   DEFAULT_SHORTEN_SHORTCUT,
   formatShortcut,
+  hasBuiltInShortenShortcut,
   parseGridShortcut,
 } from '../models/shortcut';
 import {
@@ -187,14 +188,12 @@ export function createTileCommands(runtime: Runtime, stores: DataStores) {
     }
 
     const { allTiles } = tiles.getState();
-    const isShortenTile = (candidate: Tile) =>
-      getActionType(candidate) === 'shortenUrl';
     const tile = allTiles.find((candidate) => candidate.shortcut === shortcut);
-    // Once a shorten tile exists, its own binding or lack of one applies.
     const isDefault =
-      shortcut === DEFAULT_SHORTEN_SHORTCUT && !allTiles.some(isShortenTile);
+      shortcut === DEFAULT_SHORTEN_SHORTCUT &&
+      hasBuiltInShortenShortcut(allTiles);
     if ((!tile && !isDefault) || !requireFeature('shortcuts')) return false;
-    return tile && !isShortenTile(tile)
+    return tile && getActionType(tile) !== 'shortenUrl'
       ? pressTile(tile)
       : shortenSelection(tile ?? buildShortenDraft());
   }

@@ -6,7 +6,7 @@ import {
   setNotificationChannelAsync,
 } from 'expo-notifications';
 import pLimit from 'p-limit';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 import { getKeepAliveModule } from '../../../modules/tiledrop-system/keepAlive';
 import { i18n } from '../../i18n';
@@ -65,6 +65,8 @@ export function createNotificationService(): NotificationService {
       hasRequestedPermission = true;
       return granted ? 'granted' : 'denied';
     },
+
+    openSettings: () => Linking.openSettings(),
 
     showProgress: (notification) =>
       runInOrder(async () => {

@@ -1,0 +1,29 @@
+import { z } from 'zod';
+
+import {
+  formatSize,
+  presetFormSchema,
+  type PresetFormValues,
+  type ResizePreset,
+} from './preset';
+
+/** Validates the dialog's fields. A preset without a name takes its size. */
+export const presetDialogSchema = presetFormSchema
+  .extend({ name: z.string() })
+  .transform((values): PresetFormValues => ({
+    ...values,
+    name: values.name.trim() || formatSize(values),
+  }))
+  .pipe(presetFormSchema);
+
+export function hasCustomName(preset: ResizePreset): boolean {
+  return preset.name !== formatSize(preset);
+}
+
+/** Leaves a name that is only the size blank, so that it follows a new size. */
+export function createPresetFormValues(
+  preset?: ResizePreset | null
+): PresetFormValues {
+  if (!preset) return { name: '', width: '', height: '', keepAspect: true };
+  return { ...preset, name: hasCustomName(preset) ? preset.name : '' };
+}

@@ -1,0 +1,91 @@
+import { Banner, Box, Icon, SegmentedControl, Text } from '@tiledrop/ui';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { useFormContext, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+
+import type { Destination } from '../../models/destination';
+import {
+  hasSavedSecret,
+  type DestinationFormValues,
+} from '../../models/destinationForm';
+import { MAX_NAME_LENGTH } from '../../models/validation';
+import { CloudFields } from './CloudFields';
+import { DestinationField } from './DestinationField';
+import { SftpFields } from './SftpFields';
+
+const DESTINATION_TYPES = ['cloud', 'sftp'] as const;
+
+interface DestinationFieldsProps {
+  saved: Destination | null;
+  canChangeType: boolean;
+}
+
+export function DestinationFields({
+  saved,
+  canChangeType,
+}: DestinationFieldsProps) {
+  const { t } = useTranslation();
+  const { clearErrors, control, setValue } =
+    useFormContext<DestinationFormValues>();
+  const [type, authMethod] = useWatch({
+    control,
+    name: ['type', 'authMethod'],
+  });
+  const isSecretSaved = hasSavedSecret({ type, authMethod }, saved);
+
+  return (
+    <>
+      {saved && !saved.hasSecret && (
+        <Banner tone="warning" message={t('destinations.needsSecret')} />
+      )}
+      {canChangeType && (
+        <SegmentedControl
+          label={t('destinations.fields.type')}
+          options={DESTINATION_TYPES.map((value) => ({
+            value,
+            label: t(`destinations.types.${value}`),
+          }))}
+          value={type}
+          onChange={(value) => {
+            setValue('type', value);
+            clearErrors();
+          }}
+        />
+      )}
+      <DestinationField
+        name="name"
+        label={t('destinations.fields.name')}
+        placeholder={t(`destinations.placeholders.${type}`)}
+        characterLimit={MAX_NAME_LENGTH}
+        autoCapitalize="sentences"
+      />
+      {type === 'cloud' ? (
+        <CloudFields isSecretSaved={isSecretSaved} />
+      ) : (
+        <SftpFields isSecretSaved={isSecretSaved} />
+      )}
+      <DestinationField
+        name="urlBase"
+        label={t(`destinations.urlBase.${type}.label`)}
+        placeholder={t(`destinations.urlBase.${type}.placeholder`)}
+        hint={t(`destinations.urlBase.${type}.hint`)}
+        inputMode="url"
+        returnKeyType="done"
+        onSubmitEditing={Keyboard.dismiss}
+      />
+      <Box
+        flexDirection="row"
+        gap="m"
+        padding="m"
+        borderRadius="card"
+        backgroundColor="surface"
+      >
+        <Icon icon={ShieldCheck} color="textMuted" />
+        <Text variant="detail" flex={1}>
+          {t('destinations.relayNote')}
+        </Text>
+      </Box>
+    </>
+  );
+}

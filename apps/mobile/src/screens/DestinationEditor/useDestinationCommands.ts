@@ -1,0 +1,114 @@
+import type { Tone } from '@tiledrop/ui';
+import { useState } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+
+import { useDestinationStore, useQueueStore } from '../../hooks/storeHooks';
+import { useServices } from '../../hooks/useRuntime';
+import { describeError } from '../../i18n/errorText';
+import {
+  needsHostKey,
+  type DestinationFormValues,
+} from '../../models/destinationForm';
+import type { HostKeyChallenge } from '../../models/failure';
+import { logUnexpectedError, toFailure } from '../../services/failures';
+
+type Command = 'test' | 'save';
+
+interface CommandResult {
+  tone: Tone;
+  message: string;
+  /** The form values, as JSON, that the result applies to. */
+  valuesJson: string;
+}
+
+/** Tests or saves the form, and resumes either once a host key is trusted. */
+export function useDestinationCommands(
+  destinationId: string | null,
+  onSaved: () => void
+) {
+  const { t } = useTranslation();
+  const { playHaptic } = useServices();
+  const { saveDestination, testConnection } = useDestinationStore(
+    (state) => state
+  );
+  const isOnline = useQueueStore((state) => state.isOnline);
+  const { control, getValues, handleSubmit, setValue } =
+    useFormContext<DestinationFormValues>();
+  const currentValuesJson = JSON.stringify(useWatch({ control }));
+  const [activeCommand, setActiveCommand] = useState<Command | null>(null);
+  const [result, setResult] = useState<CommandResult | null>(null);
+  const [prompt, setPrompt] = useState<{
+    challenge: HostKeyChallenge;
+    command: Command;
+  } | null>(null);
+
+  async function saveValues(values: DestinationFormValues) {
+    // Without a pinned key the first upload would fail. A server that is
+    // unreachable does not prevent saving.
+    if (
+      isOnline &&
+      needsHostKey(values) &&
+      result?.valuesJson !== currentValuesJson
+    ) {
+      await testConnection(destinationId, values).catch((error: unknown) => {
+        if (toFailure(error).hostKeyChallenge) throw error;
+      });
+    }
+    await saveDestination(destinationId, getValues());
+    onSaved();
+  }
+
+  async function executeCommand(
+    command: Command,
+    values: DestinationFormValues
+  ) {
+    const valuesJson = JSON.stringify(getValues());
+    const showResult = (tone: Tone, message: string) =>
+      setResult({ tone, message, valuesJson });
+    Keyboard.dismiss();
+    setResult(null);
+    try {
+      if (command === 'save') {
+        await saveValues(values);
+      } else if (isOnline) {
+        await testConnection(destinationId, values);
+        playHaptic('success');
+        showResult('success', t('destinations.test.succeeded'));
+      } else {
+        showResult('warning', t('destinations.test.offline'));
+      }
+    } catch (error) {
+      logUnexpectedError(error);
+      const challenge = toFailure(error).hostKeyChallenge;
+      if (challenge) {
+        setPrompt({ challenge, command });
+        showResult('warning', t('destinations.test.untrusted'));
+      } else {
+        playHaptic('error');
+        showResult('error', describeError(error));
+      }
+    }
+  }
+
+  async function runCommand(command: Command) {
+    setActiveCommand(command);
+    await handleSubmit((values) => executeCommand(command, values))();
+    setActiveCommand(null);
+  }
+
+  return {
+    activeCommand,
+    challenge: prompt?.challenge ?? null,
+    result: !prompt && result?.valuesJson === currentValuesJson ? result : null,
+    runCommand,
+    rejectHostKey: () => setPrompt(null),
+    trustHostKey() {
+      if (!prompt) return;
+      setValue('trustedHost', prompt.challenge, { shouldDirty: true });
+      setPrompt(null);
+      void runCommand(prompt.command);
+    },
+  };
+}

@@ -1,0 +1,44 @@
+import { ConfirmSheet } from '@tiledrop/ui';
+import Trash from 'lucide-react-native/icons/trash';
+import { useTranslation } from 'react-i18next';
+
+import { AffectedTileList } from '../../components/AffectedTileList';
+import { usePresetStore, useTileStore } from '../../hooks/storeHooks';
+import { useRunAction } from '../../hooks/useRunAction';
+import type { ResizePreset } from '../../models/preset';
+import { usesPreset } from '../../models/tile';
+
+interface DeletePresetSheetProps {
+  /** The sheet is open while this is set. */
+  preset: ResizePreset | null;
+  onClose: () => void;
+}
+
+export function DeletePresetSheet({ preset, onClose }: DeletePresetSheetProps) {
+  const { t } = useTranslation();
+  const runAction = useRunAction();
+  const deletePreset = usePresetStore((state) => state.deletePreset);
+  const allTiles = useTileStore((state) => state.allTiles);
+  const tiles = preset
+    ? allTiles.filter((tile) => usesPreset(tile, preset.id))
+    : [];
+
+  return (
+    <ConfirmSheet
+      isOpen={preset !== null}
+      onClose={onClose}
+      isDestructive
+      icon={Trash}
+      title={t('settings.presets.delete.title', { name: preset?.name })}
+      message={t('settings.presets.delete.message', { count: tiles.length })}
+      confirmLabel={t('settings.presets.delete.confirm')}
+      cancelLabel={t('settings.presets.delete.cancel')}
+      onConfirm={() => {
+        onClose();
+        if (preset) void runAction(() => deletePreset(preset.id));
+      }}
+    >
+      <AffectedTileList tiles={tiles} />
+    </ConfirmSheet>
+  );
+}
