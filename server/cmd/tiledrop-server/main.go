@@ -7,7 +7,6 @@ import (
 	"io"
 	"os"
 	"os/signal"
-	"runtime/debug"
 	"syscall"
 
 	"github.com/caarlos0/env/v11"
@@ -19,14 +18,8 @@ const usage = `Usage:
 
 Settings are environment variables. DATABASE_URL and PUBLIC_BASE_URL are required.`
 
-// The live heap is so small that the runtime's default of 100 collects many
-// times a second under load.
-const defaultGCPercent = 200
-
 func main() {
-	if os.Getenv("GOGC") == "" {
-		debug.SetGCPercent(defaultGCPercent)
-	}
+	configureGarbageCollector()
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
 	// Restoring the default handlers lets a second signal end the process.
 	context.AfterFunc(ctx, stop)
