@@ -165,3 +165,22 @@ body::after {
 [role='dialog'] [style*='overflow: hidden'] {
   overflow: clip !important;
 }
+
+/* Gesture-handler stops a browser from scrolling over a drag source. */
+[data-testid='grid-pager'] * {
+  touch-action: pan-x pan-y !important;
+}
+
+[data-testid='new-tile-strip'] * {
+  touch-action: pan-x !important;
+}
+
+/* Gesture Handler turns touch scrolling off over a drag source in a browser.
+   On a phone the list scrolls until the drag starts. */
+[data-testid='shelf-row'] {
+  touch-action: pan-y !important;
+}
+
+[data-testid='floating-shelf-scrollable-item'] {
+  touch-action: pan-x !important;
+}

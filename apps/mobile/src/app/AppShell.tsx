@@ -8,6 +8,9 @@ import { useServices } from '../hooks/useRuntime';
 import { navigationRef } from '../navigation/navigationRef';
 import { RootNavigator } from '../navigation/Root.navigator';
 import { useNavigationRequests } from '../navigation/useNavigationRequests';
+import { FloatingShelf } from '../screens/FloatingShelf/FloatingShelf';
+import { ShareEntrySheet } from '../screens/ShareEntry/ShareEntrySheet';
+import { ShelfSheet } from '../screens/Shelf/ShelfSheet';
 import { ShortcutProvider } from './ShortcutProvider';
 
 /** Stacks the screens and the layers above them, from back to front. */
@@ -34,6 +37,9 @@ export function AppShell() {
         <DragProvider>
           <OverlayHost>
             <RootNavigator />
+            <FloatingShelf />
+            <ShelfSheet />
+            <ShareEntrySheet />
           </OverlayHost>
           <DragPreview />
         </DragProvider>

@@ -61,7 +61,7 @@ export function ItemThumbnail({ item, size }: ItemThumbnailProps) {
     <Thumbnail icon={icon} color={color} size={size}>
       {item.kind === 'file' && getItemKind(item) === 'image' && (
         <Image
-          source={{ uri: files.getDisplayUri(item.uri) }}
+          source={files.getDisplayUri(item.uri)}
           recyclingKey={item.uri}
           contentFit="cover"
           // A disk cache would keep a copy of a file after its removal.

@@ -26,3 +26,7 @@ export const EMPTY_SHELF_SUMMARY: ShelfSummary = {
 export function isShelfContent(item: InputItem): item is ShelfContent {
   return item.kind !== 'directory';
 }
+
+export function getShelfItemId(item: InputItem): string | undefined {
+  return isShelfContent(item) ? item.shelfItemId : undefined;
+}

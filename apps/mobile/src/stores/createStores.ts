@@ -3,6 +3,7 @@ import { createBackupCommands } from './backupCommands';
 import { createDataStores } from './dataStores';
 import { connectEntryPoints } from './entryPoints';
 import { createStartupStore } from './startupStore';
+import { syncInputWithShelf } from './syncInputWithShelf';
 import { createTileCommands } from './tileCommands';
 
 /** Creates the stores and starts to load them. `startup` reports the outcome. */
@@ -15,6 +16,7 @@ export function createStores(runtime: Runtime) {
   const startup = createStartupStore(runtime, stores, () =>
     connectEntryPoints(runtime, stores, commands)
   );
+  runtime.addSubscriptions(syncInputWithShelf(stores));
   void startup.getState().start();
   return { ...stores, startup, commands };
 }

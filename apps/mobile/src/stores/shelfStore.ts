@@ -1,27 +1,16 @@
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 
-import { AppError, type Failure } from '../models/failure';
 import type { InputItem } from '../models/inputItem';
-import {
-  isShelfContent,
-  type ShelfItem,
-  type ShelfSummary,
-} from '../models/shelfItem';
+import type { ShelfItem, ShelfSummary } from '../models/shelfItem';
 import type { Runtime } from '../runtime/createRuntime';
-import { logUnexpectedError, toFailure } from '../services/failures';
-import { identifyItems } from '../storage/fileType';
+import { logUnexpectedError } from '../services/failures';
+import type { FailedCopy, ShelfAddResult } from '../storage/shelfAdder';
 
-export const UNDO_WINDOW_MS = 8000;
+/** Outlasts the toast that offers Undo. */
+export const UNDO_WINDOW_MS = 10_000;
 const PAGE_SIZE = 50;
 const REFRESH_DELAY_MS = 200;
-
-export interface ShelfAddResult {
-  /** The given items that are now on the shelf. */
-  addedItems: InputItem[];
-  /** Why the first of the others is not. */
-  failure: Failure | null;
-}
 
 export interface ShelfState {
   /** An empty shelf has no summary. */
@@ -41,8 +30,15 @@ export interface ShelfState {
     gridId: string,
     items: readonly InputItem[]
   ): Promise<ShelfAddResult>;
-  /** The files are deleted after `UNDO_WINDOW_MS`. */
-  removeItems(ids: readonly string[]): Promise<{ undo(): Promise<void> }>;
+  /** Finishes the drops that a kill interrupted. */
+  resumeCopies(): Promise<FailedCopy[]>;
+  /**
+   * The files are deleted after `UNDO_WINDOW_MS`. A removal within that time
+   * joins the previous one, so `undo` restores all `count` items.
+   */
+  removeItems(
+    ids: readonly string[]
+  ): Promise<{ count: number; undo(): Promise<void> }>;
   clearShelf(gridId: string): Promise<void>;
   moveItems(ids: readonly string[], targetGridId: string): Promise<void>;
   shareItems(ids: readonly string[]): Promise<void>;
@@ -55,8 +51,17 @@ export function createShelfStore(runtime: Runtime) {
   const { shelfItems } = database;
   // Pages are read by offset, so a refresh must not overlap a page load.
   const serializeReads = pLimit(1);
-  const undoTimers = new Set<ReturnType<typeof setTimeout>>();
+  let undoableIds: readonly string[] = [];
+  let undoTimer: ReturnType<typeof setTimeout> | undefined;
   let refreshTimer: ReturnType<typeof setTimeout> | undefined;
+
+  /** Returns the IDs of the items whose removal could still be undone. */
+  function closeUndoWindow() {
+    const ids = undoableIds;
+    undoableIds = [];
+    clearTimeout(undoTimer);
+    return ids;
+  }
 
   return createStore<ShelfState>((set, get) => {
     async function loadNextPage(gridId: string) {
@@ -118,8 +123,7 @@ export function createShelfStore(runtime: Runtime) {
       runtime.queue.onTaskEnded(() => {
         if (refreshTimer) refreshShelves().catch(logUnexpectedError);
       }),
-      () =>
-        [refreshTimer, ...undoTimers].forEach((timer) => clearTimeout(timer))
+      () => [refreshTimer, undoTimer].forEach((timer) => clearTimeout(timer))
     );
 
     return {
@@ -142,45 +146,30 @@ export function createShelfStore(runtime: Runtime) {
       },
 
       async addShelfItems(gridId, items) {
-        const result: ShelfAddResult = { addedItems: [], failure: null };
-        changeAddingCount(gridId, items.length);
-        for (const item of items) {
-          try {
-            const [content = item] = await identifyItems(services.files, [
-              item,
-            ]);
-            if (!isShelfContent(content))
-              throw new AppError('directoryNotAccepted');
-            await storage.shelf.addItem(
-              services.generateUuid(),
-              gridId,
-              content,
-              {}
-            );
-            result.addedItems.push(item);
-          } catch (error) {
-            logUnexpectedError(error);
-            result.failure ??= toFailure(error);
-          }
-          changeAddingCount(gridId, -1);
-        }
+        const result = await storage.shelfAdder.addItems(
+          gridId,
+          items,
+          changeAddingCount
+        );
         await refreshShelves().catch(logUnexpectedError);
         return result;
       },
 
+      resumeCopies: () => storage.shelfAdder.resumeCopies(changeAddingCount),
+
       async removeItems(ids) {
         await shelfItems.changeState(ids, 'ready', 'removed');
-        const timer = setTimeout(() => {
-          undoTimers.delete(timer);
-          deleteItems(ids, 'removed').catch(logUnexpectedError);
+        const removedIds = [...new Set([...undoableIds, ...ids])];
+        closeUndoWindow();
+        undoableIds = removedIds;
+        undoTimer = setTimeout(() => {
+          deleteItems(closeUndoWindow(), 'removed').catch(logUnexpectedError);
         }, UNDO_WINDOW_MS);
-        undoTimers.add(timer);
         await refreshShelves();
         return {
+          count: removedIds.length,
           async undo() {
-            clearTimeout(timer);
-            undoTimers.delete(timer);
-            await shelfItems.changeState(ids, 'removed', 'ready');
+            await shelfItems.changeState(closeUndoWindow(), 'removed', 'ready');
             await refreshShelves();
           },
         };

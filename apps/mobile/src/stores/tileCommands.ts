@@ -7,6 +7,7 @@ import { isFeatureLocked, type Feature } from '../models/entitlement';
 import { AppError } from '../models/failure';
 import type { InputItem } from '../models/inputItem';
 import type { KeyCombination } from '../models/keyCombination';
+import { getShelfItemId } from '../models/shelfItem';
 import {
   DEFAULT_SHORTEN_SHORTCUT,
   formatShortcut,
@@ -130,16 +131,14 @@ export function createTileCommands(runtime: Runtime, stores: DataStores) {
   const dropOnShelf = (gridId: string, items: readonly InputItem[]) =>
     handOverOnce(items, async () => {
       const { addShelfItems, moveItems } = stores.shelf.getState();
-      const shelfItemIds = items.flatMap((item) =>
-        item.kind === 'directory' ? [] : (item.shelfItemId ?? [])
-      );
+      const shelfItemIds = items.flatMap((item) => getShelfItemId(item) ?? []);
       if (shelfItemIds.length === items.length) {
         await moveItems(shelfItemIds, gridId);
         input.getState().takeItems(items);
         return true;
       }
       const { addedItems, failure } = await addShelfItems(gridId, items);
-      await input.getState().discardItems(addedItems);
+      input.getState().takeItems(addedItems);
       if (failure) throw new AppError(failure);
       const count = addedItems.length;
       showNotice({

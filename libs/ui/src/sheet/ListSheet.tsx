@@ -11,6 +11,8 @@ interface ListSheetProps<Item> extends SheetProps {
   getItemKey: (item: Item) => string;
   renderItem: (item: Item) => ReactElement;
   emptyState?: ReactElement;
+  /** Requests the next page of `items`. */
+  onEndReached?: () => void;
 }
 
 /** Renders a sheet with a virtualized list of any length. */
@@ -19,6 +21,7 @@ export function ListSheet<Item>({
   getItemKey,
   renderItem,
   emptyState,
+  onEndReached,
   ...sheetProps
 }: ListSheetProps<Item>) {
   const scrollableProps = useScrollableProps(sheetProps);
@@ -31,6 +34,7 @@ export function ListSheet<Item>({
         renderItem={({ item }: { item: Item }) => renderItem(item)}
         ItemSeparatorComponent={Divider}
         ListEmptyComponent={emptyState}
+        onEndReached={onEndReached}
         windowSize={5}
         // Clipping would detach the dragged row when the sheet is lowered.
         removeClippedSubviews={false}

@@ -1,0 +1,35 @@
+import { Box, Text } from '@tiledrop/ui';
+import { useWindowDimensions } from 'react-native';
+
+import { ItemThumbnail } from '../../components/ItemThumbnail';
+import { describeItems, formatBytes } from '../../i18n/itemText';
+import type { InputItem } from '../../models/inputItem';
+import { getItemName, sumItemBytes } from '../../models/itemKind';
+
+const MAX_THUMBNAIL_COUNT = 3;
+const MAX_THUMBNAIL_SIZE = 72;
+
+export function SharedItemsPreview({ items }: { items: readonly InputItem[] }) {
+  const { width } = useWindowDimensions();
+  const size = Math.min(MAX_THUMBNAIL_SIZE, Math.round(width * 0.18));
+  const onlyItem = items.length === 1 ? items[0] : undefined;
+  const totalBytes = sumItemBytes(items);
+
+  return (
+    <Box flexDirection="row" alignItems="center" gap="s">
+      {items.slice(0, MAX_THUMBNAIL_COUNT).map((item, index) => (
+        <ItemThumbnail key={index} item={item} size={size} />
+      ))}
+      <Box accessible flex={1} marginStart="xs">
+        <Text variant="label" numberOfLines={3} maxFontSizeMultiplier={1.3}>
+          {onlyItem ? getItemName(onlyItem) : describeItems(items)}
+        </Text>
+        {totalBytes > 0 && (
+          <Text variant="detail" maxFontSizeMultiplier={1.3}>
+            {formatBytes(totalBytes)}
+          </Text>
+        )}
+      </Box>
+    </Box>
+  );
+}

@@ -1,0 +1,84 @@
+import { Button, ButtonRow, Sheet } from '@tiledrop/ui';
+import Copy from 'lucide-react-native/icons/copy';
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import Share2 from 'lucide-react-native/icons/share-2';
+import { useTranslation } from 'react-i18next';
+
+import { describeShelfItem } from '../../i18n/shelfText';
+import { getItemText } from '../../models/itemKind';
+import type { ShelfItem } from '../../models/shelfItem';
+import { ItemPreview } from './ItemPreview';
+import { useShelfActions } from './useShelfActions';
+
+interface ItemActionsProps {
+  item: ShelfItem;
+  onSend: () => void;
+}
+
+function ItemActions({ item, onSend }: ItemActionsProps) {
+  const { t } = useTranslation();
+  const { copyText, openItem, sendToTile, shareItems } = useShelfActions();
+  const text = getItemText(item.content);
+
+  return (
+    <>
+      <ButtonRow>
+        {item.content.kind !== 'text' && (
+          <Button
+            variant="neutral"
+            size="medium"
+            icon={ExternalLink}
+            label={t('common.open')}
+            onPress={() => openItem(item)}
+          />
+        )}
+        {text !== null && (
+          <Button
+            variant="neutral"
+            size="medium"
+            icon={Copy}
+            label={t('common.copy')}
+            onPress={() => copyText(text)}
+          />
+        )}
+        <Button
+          variant="neutral"
+          size="medium"
+          icon={Share2}
+          label={t('common.share')}
+          onPress={() => shareItems([item.id])}
+        />
+      </ButtonRow>
+      <Button
+        icon={LayoutGrid}
+        label={t('shelf.sendToTile')}
+        onPress={() => {
+          onSend();
+          void sendToTile([item.id]);
+        }}
+      />
+    </>
+  );
+}
+
+interface ItemPreviewSheetProps {
+  /** The sheet is open while this is defined. */
+  item: ShelfItem | undefined;
+  onClose: () => void;
+}
+
+export function ItemPreviewSheet({ item, onClose }: ItemPreviewSheetProps) {
+  return (
+    <Sheet
+      isOpen={item !== undefined}
+      onClose={onClose}
+      title={item?.name}
+      subtitle={item && describeShelfItem(item)}
+      hasCloseButton
+      footer={item && <ItemActions item={item} onSend={onClose} />}
+    >
+      {item && <ItemPreview content={item.content} />}
+    </Sheet>
+  );
+}
