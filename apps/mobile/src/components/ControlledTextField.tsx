@@ -11,10 +11,7 @@ import { describeValidation } from '../i18n/errorText';
 interface ControlledTextFieldProps<
   Values extends FieldValues,
   Output,
-> extends Omit<
-  TextFieldProps,
-  'value' | 'onChangeText' | 'onBlur' | 'error' | 'ref'
-> {
+> extends Omit<TextFieldProps, 'value' | 'onChangeText' | 'error' | 'ref'> {
   control: Control<Values, unknown, Output>;
   name: FieldPath<Values>;
 }
@@ -23,6 +20,7 @@ interface ControlledTextFieldProps<
 export function ControlledTextField<Values extends FieldValues, Output>({
   control,
   name,
+  onBlur,
   ...textFieldProps
 }: ControlledTextFieldProps<Values, Output>) {
   return (
@@ -35,7 +33,10 @@ export function ControlledTextField<Values extends FieldValues, Output>({
           ref={field.ref}
           value={String(field.value ?? '')}
           onChangeText={field.onChange}
-          onBlur={field.onBlur}
+          onBlur={(event) => {
+            onBlur?.(event);
+            field.onBlur();
+          }}
           error={describeValidation(fieldState.error?.message)}
         />
       )}
