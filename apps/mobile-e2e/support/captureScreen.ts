@@ -35,11 +35,20 @@ async function captureSettledScreen(page: Page): Promise<Buffer> {
   return picture;
 }
 
+export interface CaptureOptions {
+  /** Captures the current size only, as during a drag. */
+  keepsViewport?: boolean;
+}
+
 /** Saves `<name>-<width>-<theme>.png` for every width and theme. */
-export async function captureScreen(page: Page, name: string): Promise<void> {
+export async function captureScreen(
+  page: Page,
+  name: string,
+  { keepsViewport = false }: CaptureOptions = {}
+): Promise<void> {
   const originalViewport = page.viewportSize();
   await mkdir(OUTPUT_DIRECTORY, { recursive: true });
-  for (const width of widths) {
+  for (const width of keepsViewport ? [originalViewport.width] : widths) {
     await page.setViewportSize({
       width,
       height: HEIGHTS_BY_WIDTH[width] ?? originalViewport.height,

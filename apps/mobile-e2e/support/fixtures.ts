@@ -1,6 +1,10 @@
 import { test as baseTest, expect, type Page } from '@playwright/test';
 
-import { captureScreen, emulateSafeArea } from './captureScreen';
+import {
+  captureScreen,
+  emulateSafeArea,
+  type CaptureOptions,
+} from './captureScreen';
 import { launchApp, type LaunchOptions } from './launchApp';
 import type { Phone } from './phone';
 import { createStubServer, type StubServer } from './stubServer';
@@ -15,7 +19,7 @@ interface Fixtures {
   expectedErrors: RegExp[];
   launchApp: (options?: LaunchOptions) => Promise<Phone>;
   touch: Touch;
-  captureScreen: (name: string) => Promise<void>;
+  captureScreen: (name: string, options?: CaptureOptions) => Promise<void>;
 }
 
 function collectErrors(page: Page): string[] {
@@ -60,6 +64,8 @@ export const test = baseTest.extend<Fixtures>({
   async captureScreen({ page, fontScale }, provide) {
     const suffix = fontScale === 1 ? '' : `-text${Math.round(fontScale * 100)}`;
     await emulateSafeArea(page);
-    await provide((name) => captureScreen(page, name + suffix));
+    await provide((name, options) =>
+      captureScreen(page, name + suffix, options)
+    );
   },
 });

@@ -29,6 +29,11 @@ export function getItemText(item: InputItem): string | null {
   return item.kind === 'url' ? item.url : item.text;
 }
 
+/** Returns a value that two items share only if they are the same item. */
+export function getItemKey(item: InputItem): string {
+  return isFileSystemItem(item) ? item.uri : (getItemText(item) ?? '');
+}
+
 /** Returns a file's name, or the start of a text or URL on one line. */
 export function getItemName(item: InputItem): string {
   if (isFileSystemItem(item)) return item.name;

@@ -10,3 +10,13 @@ export function applyOrder(
   const knownIds = orderedIds.filter((id) => existingIds.has(id));
   return [...new Set([...knownIds, ...existingIds])];
 }
+
+/** Returns `ids` with `movedId` at `toIndex`. */
+export function moveId(
+  ids: readonly string[],
+  movedId: string,
+  toIndex: number
+): string[] {
+  const otherIds = ids.filter((id) => id !== movedId);
+  return [...otherIds.slice(0, toIndex), movedId, ...otherIds.slice(toIndex)];
+}

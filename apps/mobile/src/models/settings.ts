@@ -4,7 +4,7 @@ export const APPEARANCES = ['system', 'light', 'dark'] as const;
 export const PARALLEL_TASK_COUNTS = [1, 2, 3, 4] as const;
 
 export type Appearance = (typeof APPEARANCES)[number];
-export type Hint = 'notificationsDenied' | 'overlayPermission' | 'dragToTile';
+export type Hint = 'notificationsDenied' | 'overlayPermission';
 
 export interface Settings {
   defaultGridId: string;

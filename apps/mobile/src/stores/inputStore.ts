@@ -3,12 +3,13 @@ import { createStore } from 'zustand/vanilla';
 import type { ItemSource } from '../actions/chain';
 import { i18n } from '../i18n';
 import type { InputItem } from '../models/inputItem';
-import { getItemText, isFileSystemItem } from '../models/itemKind';
+import { getItemKey } from '../models/itemKind';
 import type { Runtime } from '../runtime/createRuntime';
 import { logUnexpectedError } from '../services/failures';
 import type { Services } from '../services/services';
 import type { IncomingItems } from '../services/shareService';
 import { identifyItems } from '../storage/fileType';
+import { listSourceReleases } from '../storage/releaser';
 
 export interface InputState {
   /** The items in the input bar. */
@@ -42,10 +43,6 @@ async function readSource(
   return item ? [item] : [];
 }
 
-function getItemKey(item: InputItem) {
-  return isFileSystemItem(item) ? item.uri : getItemText(item);
-}
-
 function excludeItems(
   items: readonly InputItem[],
   excludedItems: readonly InputItem[]
@@ -54,8 +51,14 @@ function excludeItems(
   return items.filter((item) => !excludedKeys.has(getItemKey(item)));
 }
 
+function listHeldCopies({ items, sharedItems }: InputState) {
+  return listSourceReleases([...items, ...sharedItems]).filter(
+    ({ kind }) => kind === 'temporaryCopy'
+  );
+}
+
 export function createInputStore({ services, storage, showNotice }: Runtime) {
-  return createStore<InputState>((set, get) => ({
+  const store = createStore<InputState>((set, get) => ({
     items: [],
     sharedItems: [],
 
@@ -102,11 +105,19 @@ export function createInputStore({ services, storage, showNotice }: Runtime) {
 
     async discardItems(items) {
       get().takeItems(items);
-      await storage.tasks.releaseSources(items).catch(logUnexpectedError);
+      await storage.releases.releaseSources(items).catch(logUnexpectedError);
     },
 
     clearItems: () => get().discardItems(get().items),
 
     closeShareEntry: () => get().discardItems(get().sharedItems),
   }));
+
+  // After a kill nothing else knows these copies, and iOS never evicts a share's.
+  store.subscribe((state, previousState) => {
+    const copies = listHeldCopies(state);
+    if (copies.length + listHeldCopies(previousState).length === 0) return;
+    storage.releases.setDeferredReleases(copies).catch(logUnexpectedError);
+  });
+  return store;
 }

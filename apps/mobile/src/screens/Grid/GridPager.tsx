@@ -1,0 +1,103 @@
+import { useEffect, useEffectEvent, useRef, type ComponentRef } from 'react';
+import { ScrollView, View, type NativeScrollEvent } from 'react-native';
+
+import {
+  useDraggedItems,
+  useDragStore,
+} from '../../components/drag/DragProvider';
+import { DropZone } from '../../components/drag/DropZone';
+import { useActiveGridId } from '../../hooks/selectorHooks';
+import {
+  useGridStore,
+  useInputStore,
+  useSettingsStore,
+} from '../../hooks/storeHooks';
+import { GridPage } from './GridPage';
+import type { GridLayout } from './useGridLayout';
+
+interface GridPagerProps {
+  isEditing: boolean;
+  layout: GridLayout;
+  onStartEditing: () => void;
+}
+
+/** Pages through the grids, and mounts the active one and its neighbours. */
+export function GridPager(pageProps: GridPagerProps) {
+  const { pageWidth } = pageProps.layout;
+  const grids = useGridStore((state) => state.grids);
+  const activeGridId = useActiveGridId();
+  const activeIndex = grids.findIndex(({ id }) => id === activeGridId);
+  const selectGrid = useSettingsStore((state) => state.selectGrid);
+  const invalidateDropLayout = useDragStore((state) => state.invalidateLayout);
+  const heldItems = useInputStore((state) => state.items);
+  const items =
+    useDraggedItems() ?? (pageProps.isEditing ? undefined : heldItems);
+
+  const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const visibleIndexRef = useRef(0);
+  // Until a jump arrives, scroll events report pages that nobody chose.
+  const isJumpingRef = useRef(false);
+
+  function jumpToActiveGrid() {
+    visibleIndexRef.current = activeIndex;
+    isJumpingRef.current = true;
+    scrollViewRef.current?.scrollTo({
+      x: activeIndex * pageWidth,
+      animated: false,
+    });
+  }
+
+  const followActiveGrid = useEffectEvent((index: number) => {
+    if (index !== visibleIndexRef.current) jumpToActiveGrid();
+  });
+  useEffect(() => followActiveGrid(activeIndex), [activeIndex]);
+
+  function handleScroll({ contentOffset }: NativeScrollEvent) {
+    invalidateDropLayout();
+    const index = Math.round(contentOffset.x / pageWidth);
+    const grid = grids[index];
+    if (index === visibleIndexRef.current) {
+      isJumpingRef.current = false;
+    } else if (grid && !isJumpingRef.current) {
+      visibleIndexRef.current = index;
+      selectGrid(grid.id);
+    }
+  }
+
+  return (
+    <ScrollView
+      // After a rotation the old offset would point at another page.
+      key={pageWidth}
+      ref={scrollViewRef}
+      testID="grid-pager"
+      horizontal
+      pagingEnabled
+      showsHorizontalScrollIndicator={false}
+      scrollEventThrottle={16}
+      onScroll={({ nativeEvent }) => handleScroll(nativeEvent)}
+      onScrollBeginDrag={() => {
+        isJumpingRef.current = false;
+      }}
+      onContentSizeChange={jumpToActiveGrid}
+    >
+      {grids.map(({ id }, index) => (
+        <View
+          key={id}
+          aria-hidden={index !== activeIndex}
+          style={{ width: pageWidth }}
+        >
+          {Math.abs(index - activeIndex) <= 1 && (
+            <DropZone isEnabled={index === activeIndex}>
+              <GridPage
+                {...pageProps}
+                gridId={id}
+                isActive={index === activeIndex}
+                items={items}
+              />
+            </DropZone>
+          )}
+        </View>
+      ))}
+    </ScrollView>
+  );
+}
