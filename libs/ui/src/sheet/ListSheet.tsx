@@ -10,6 +10,8 @@ interface ListSheetProps<Item> extends SheetProps {
   items: readonly Item[];
   getItemKey: (item: Item) => string;
   renderItem: (item: Item) => ReactElement;
+  /** Scrolls with the items, above them. */
+  header?: ReactElement;
   emptyState?: ReactElement;
   /** Requests the next page of `items`. */
   onEndReached?: () => void;
@@ -20,6 +22,7 @@ export function ListSheet<Item>({
   items,
   getItemKey,
   renderItem,
+  header,
   emptyState,
   onEndReached,
   ...sheetProps
@@ -33,6 +36,7 @@ export function ListSheet<Item>({
         keyExtractor={getItemKey}
         renderItem={({ item }: { item: Item }) => renderItem(item)}
         ItemSeparatorComponent={Divider}
+        ListHeaderComponent={header}
         ListEmptyComponent={emptyState}
         onEndReached={onEndReached}
         windowSize={5}
