@@ -137,7 +137,9 @@ export async function seedApp(
   }
 
   const settings = await database.settings.getSettings();
-  await database.settings.saveSettings({ ...settings, ...seed.settings });
+  const seededSettings = { ...settings, ...seed.settings };
+  await database.settings.saveSettings(seededSettings);
+  runtime.queue.setParallelTasks(seededSettings.parallelTasks);
   const references = {
     presets: await database.presets.listPresets(),
     destinations: await database.destinations.listDestinations(),
