@@ -3,11 +3,21 @@ import { DEFAULT_NAME_TEMPLATE } from '../models/nameTemplate';
 import type { StepOf } from '../models/step';
 import type { TaskItem } from '../models/taskItem';
 import { TILE_COLORS } from '../models/tile';
-import { hasFailureCode } from '../services/failures';
-import { isContainedInCopy, isEntryReachable } from '../storage/entryTree';
-import type { Action, ActionContext } from './action';
+import { isEntryReachable } from '../storage/entryTree';
+import {
+  deleteCopiedEntries,
+  deleteIfPermitted,
+  type DeletionExtent,
+} from '../storage/sourceDeletion';
+import type { Action, ActionContext, StepResult } from './action';
 import { copyToTarget, getInputEntry, TRANSFER_TRAITS } from './copy';
 import { renderItemPath } from './itemRequests';
+
+const RESULTS: Record<DeletionExtent, Omit<StepResult, 'output'>> = {
+  complete: { outcome: 'moved' },
+  partial: { outcome: 'moved', notes: ['someFilesKept'] },
+  none: { outcome: 'copied', notes: ['originalKept'] },
+};
 
 async function isAlreadyAtTarget(
   { targetUri, nameTemplate }: StepOf<'move'>,
@@ -19,8 +29,7 @@ async function isAlreadyAtTarget(
   const { directoryNames, name } = renderItemPath(nameTemplate, item, context);
   return (
     targetUri !== null &&
-    source.kind === 'file' &&
-    source.origin === 'original' &&
+    (source.kind === 'directory' || source.origin === 'original') &&
     directoryNames.length === 0 &&
     name === source.name &&
     (await isEntryReachable(files, source)) &&
@@ -28,12 +37,11 @@ async function isAlreadyAtTarget(
   );
 }
 
-/** Returns false if the source has to stay. */
 async function deleteSource(
   item: TaskItem,
   { copy, isResumed }: { copy: FileSystemItem; isResumed: boolean },
   { services: { files }, storage }: ActionContext
-): Promise<boolean> {
+): Promise<DeletionExtent> {
   const input = getInputEntry(item);
   // Past Android's limit on grants, the input is the task's copy of the source.
   const source =
@@ -41,22 +49,31 @@ async function deleteSource(
   const isDirectCopy = source.uri === input.uri;
 
   if (source.kind === 'file' && source.origin !== 'original') {
-    if (!source.shelfItemId) return false;
+    if (!source.shelfItemId) return 'none';
+    const hasCopyChanged =
+      isResumed &&
+      (await files.calculateSha256(copy.uri)) !==
+        (await files.calculateSha256(source.uri));
+    if (hasCopyChanged) return 'none';
     await storage.shelf.releaseItem(source.shelfItemId);
-    return true;
+    return 'complete';
   }
-  try {
-    // In these cases the source may have changed since it was read.
-    if (isResumed || !isDirectCopy || source.kind === 'directory') {
-      if (!(await isEntryReachable(files, source))) return isDirectCopy;
-      if (!(await isContainedInCopy(files, source, copy))) return false;
-    }
-    await files.deleteEntry(source.uri);
-    return true;
-  } catch (error) {
-    if (hasFailureCode(error, 'accessDenied')) return false;
-    throw error;
+  if (!(await isEntryReachable(files, source))) {
+    return isDirectCopy ? 'complete' : 'none';
   }
+  if (copy.kind === 'file' && isDirectCopy && !isResumed) {
+    // The digests have just matched, but a download can still be growing.
+    const isUnchanged =
+      (await files.getFileSize(source.uri)) === copy.sizeBytes;
+    const isDeleted =
+      isUnchanged && (await deleteIfPermitted(files, source.uri));
+    return isDeleted ? 'complete' : 'none';
+  }
+  const extent = await deleteCopiedEntries(files, source, copy);
+  // An earlier attempt may have deleted some of a directory's files.
+  return extent === 'none' && isResumed && source.kind === 'directory'
+    ? 'partial'
+    : extent;
 }
 
 export const move: Action<'move'> = {
@@ -74,8 +91,7 @@ export const move: Action<'move'> = {
       return { outcome: 'alreadyInDirectory', output: source };
     }
     const result = await copyToTarget(step, item, context);
-    return (await deleteSource(item, result, context))
-      ? { outcome: 'moved', output: result.copy }
-      : { outcome: 'copied', output: result.copy, notes: ['originalKept'] };
+    const extent = await deleteSource(item, result, context);
+    return { ...RESULTS[extent], output: result.copy };
   },
 };

@@ -5,13 +5,17 @@ import type { ActionContext, StepResult } from './action';
 
 async function saveBesideSource(
   file: FileItem,
-  { id, source }: TaskItem,
+  { id, current, source }: TaskItem,
   { services, database, storage, signal }: ActionContext
 ) {
-  if (source.kind !== 'file' || source.origin !== 'original') return null;
+  // After a copy or move step, the output belongs beside that step's file.
+  const original = [current, source]
+    .filter((item) => item.kind === 'file')
+    .find(({ origin }) => origin === 'original');
+  if (!original) return null;
   try {
     const directoryUri = await services.files.findParentDirectory(
-      source.uri,
+      original.uri,
       await database.tiles.listTargetUris()
     );
     if (!directoryUri) return null;

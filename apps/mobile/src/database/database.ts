@@ -7,6 +7,7 @@ import { createGridRepository } from './gridRepository';
 import { createHostedResourceRepository } from './hostedResourceRepository';
 import { openConnection } from './openConnection';
 import { createPendingOutputRepository } from './pendingOutputRepository';
+import { createPendingReleaseRepository } from './pendingReleaseRepository';
 import { createPresetRepository } from './presetRepository';
 import { createSettingsRepository } from './settingsRepository';
 import { createShelfItemRepository } from './shelfItemRepository';
@@ -26,6 +27,7 @@ function createRepositories(executor: SqlExecutor) {
     grids: createGridRepository(executor),
     hostedResources: createHostedResourceRepository(executor),
     pendingOutputs: createPendingOutputRepository(executor),
+    pendingReleases: createPendingReleaseRepository(executor),
     presets: createPresetRepository(executor),
     settings: createSettingsRepository(executor),
     shelfItems: createShelfItemRepository(executor),

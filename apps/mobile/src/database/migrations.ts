@@ -60,14 +60,15 @@ CREATE TABLE entitlement (
 CREATE TABLE shelf_items (
   id TEXT PRIMARY KEY,
   grid_id TEXT REFERENCES grids ON DELETE SET NULL,
-  state TEXT NOT NULL CHECK (state IN ('copying', 'ready', 'removed', 'deleted')),
+  state TEXT NOT NULL
+    CHECK (state IN ('queued', 'copying', 'ready', 'removed', 'deleted')),
   name TEXT NOT NULL,
   name_key TEXT,
   original_name_key TEXT,
   copy_number INTEGER NOT NULL,
   content TEXT NOT NULL,
   size_bytes INTEGER CHECK (size_bytes >= 0),
-  directory_uri TEXT,
+  directory_grid_id TEXT,
   added_at INTEGER NOT NULL,
   CHECK (grid_id IS NOT NULL OR state = 'deleted')
 ) STRICT;
@@ -76,6 +77,8 @@ CREATE INDEX shelf_items_by_size ON shelf_items (state, grid_id, size_bytes);
 CREATE INDEX shelf_items_by_name ON shelf_items (grid_id, name_key);
 CREATE INDEX shelf_items_by_original_name
   ON shelf_items (grid_id, original_name_key, copy_number);
+CREATE INDEX shelf_items_by_source ON shelf_items (state, content ->> 'uri')
+  WHERE state = 'queued';
 
 CREATE TABLE tasks (
   id TEXT PRIMARY KEY,
@@ -127,6 +130,13 @@ CREATE TABLE hosted_resources (
   remote_id TEXT NOT NULL
 ) STRICT;
 CREATE INDEX hosted_resources_by_task ON hosted_resources (task_id);
+
+CREATE TABLE pending_releases (
+  id INTEGER PRIMARY KEY,
+  kind TEXT NOT NULL CHECK (kind IN ('grant', 'temporaryCopy', 'secret')),
+  key TEXT NOT NULL,
+  is_deferred INTEGER NOT NULL
+) STRICT;
 `;
 
 /** The script at index n takes `PRAGMA user_version` from n to n + 1. */

@@ -1,5 +1,7 @@
 import type { FileSystemItem } from '../models/itemKind';
-import type { SqlExecutor } from './sqlExecutor';
+import { JSON_LIST, type SqlExecutor } from './sqlExecutor';
+
+const IS_PARTIAL = `data ->> 'verifiedCopy' IS NULL`;
 
 /** Journals a write to a user's directory until its step is recorded. */
 export interface PendingOutput {
@@ -26,7 +28,15 @@ export function createPendingOutputRepository({
   }
 
   return {
-    listPartialOutputs: () => queryOutputs(`data ->> 'verifiedCopy' IS NULL`),
+    listPartialFiles: () =>
+      queryOutputs(`${IS_PARTIAL} AND data ->> '$.source.kind' = 'file'`),
+
+    listPartialOutputs: (taskIds: readonly string[]) =>
+      queryOutputs(
+        `${IS_PARTIAL} AND
+         (SELECT task_id FROM task_items WHERE id = task_item_id) IN ${JSON_LIST}`,
+        [JSON.stringify(taskIds)]
+      ),
 
     async findOutput(taskItemId: string) {
       const [output] = await queryOutputs('task_item_id = ?', [taskItemId]);

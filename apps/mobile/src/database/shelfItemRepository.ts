@@ -1,4 +1,5 @@
 import { getNameKey, numberFileName } from '../models/fileName';
+import type { FileItem } from '../models/inputItem';
 import { getItemName } from '../models/itemKind';
 import type {
   ShelfContent,
@@ -9,19 +10,25 @@ import type { SqlValue } from '../services/sqlConnection';
 import { JSON_LIST, type SqlExecutor } from './sqlExecutor';
 
 /**
+ * After a kill, the copy of a dropped file (`queued`) is resumed, and that of a
+ * task's output (`copying`) is deleted, because its task makes it again.
+ */
+type CopyState = 'queued' | 'copying';
+
+/**
  * A row exists for as long as its file may. Only `ready` rows are listed,
  * `removed` ones can be restored, and `deleted` ones await their file's deletion.
  */
-type ShelfItemState = 'copying' | 'ready' | 'removed' | 'deleted';
+type ShelfItemState = CopyState | 'ready' | 'removed' | 'deleted';
 
 type ShelfItemRow = Omit<ShelfItem, 'content'> & { content: string };
 
-interface NewShelfItem {
-  id: string;
-  gridId: string;
-  content: ShelfContent;
-  /** The directory that holds only this item's file. */
-  directoryUri: string | null;
+/** Describes an item whose file has yet to be copied. */
+export interface ShelfCopy extends Pick<ShelfItem, 'id' | 'gridId' | 'name'> {
+  state: CopyState;
+  source: FileItem;
+  /** The grid whose directory holds the file. Moving the item leaves it there. */
+  directoryGridId: string;
 }
 
 function parseRow(row: ShelfItemRow): ShelfItem {
@@ -45,14 +52,34 @@ export function createShelfItemRepository({ execute, queryRows }: SqlExecutor) {
     return rows.map(parseRow);
   }
 
-  async function isNameTaken(gridId: string, name: string) {
+  async function queryCopies(condition: string, parameters: SqlValue[] = []) {
+    const rows = await queryRows<
+      Omit<ShelfCopy, 'source'> & { source: string }
+    >(
+      `SELECT id, grid_id AS gridId, name, state, content AS source,
+         directory_grid_id AS directoryGridId
+       FROM shelf_items WHERE ${condition} ORDER BY rowid`,
+      parameters
+    );
+    return rows.map((row): ShelfCopy => ({
+      ...row,
+      source: JSON.parse(row.source),
+    }));
+  }
+
+  async function hasRow(condition: string, parameters: SqlValue[]) {
     const rows = await queryRows(
-      `SELECT 1 FROM shelf_items
-       WHERE grid_id = ? AND name_key = ? AND state != 'deleted'`,
-      [gridId, getNameKey(name)]
+      `SELECT 1 FROM shelf_items WHERE ${condition} LIMIT 1`,
+      parameters
     );
     return rows.length > 0;
   }
+
+  const isNameTaken = (gridId: string, name: string) =>
+    hasRow(`grid_id = ? AND name_key = ? AND state != 'deleted'`, [
+      gridId,
+      getNameKey(name),
+    ]);
 
   /** Returns free values for name, name_key, original_name_key, copy_number. */
   async function findNameValues(gridId: string, content: ShelfContent) {
@@ -114,31 +141,53 @@ export function createShelfItemRepository({ execute, queryRows }: SqlExecutor) {
     },
 
     /** Inserts the item under a free name. Call it in a transaction. */
-    async insertItem({ id, gridId, content, directoryUri }: NewShelfItem) {
+    async insertItem(
+      id: string,
+      gridId: string,
+      content: ShelfContent,
+      copyState: CopyState
+    ) {
+      const isFile = content.kind === 'file';
       await execute(
-        `INSERT INTO shelf_items (name, name_key, original_name_key,
-           copy_number, id, grid_id, state, content, directory_uri, added_at)
-         VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
+        // A repeated attempt keeps its directory, which may hold a partial file.
+        `REPLACE INTO shelf_items (name, name_key, original_name_key,
+           copy_number, id, grid_id, state, content, added_at, directory_grid_id)
+         VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?,
+           coalesce((SELECT directory_grid_id FROM shelf_items WHERE id = ?), ?))`,
         [
           ...(await findNameValues(gridId, content)),
           id,
           gridId,
-          content.kind === 'file' ? 'copying' : 'ready',
+          isFile ? copyState : 'ready',
           JSON.stringify(content),
-          directoryUri,
           Date.now(),
+          id,
+          isFile ? gridId : null,
         ]
       );
     },
 
-    async getName(id: string) {
-      const [row] = await queryRows<{ name: string }>(
-        'SELECT name FROM shelf_items WHERE id = ?',
+    async findState(id: string) {
+      const [row] = await queryRows<{ state: ShelfItemState }>(
+        'SELECT state FROM shelf_items WHERE id = ?',
         [id]
       );
-      if (!row) throw new Error(`No shelf item has the ID ${id}`);
-      return row.name;
+      return row?.state ?? null;
     },
+
+    findCopies: (ids: readonly string[]) =>
+      queryCopies(`id IN ${JSON_LIST} AND directory_grid_id IS NOT NULL`, [
+        JSON.stringify(ids),
+      ]),
+
+    listQueuedCopies: () => queryCopies(`state = 'queued'`),
+
+    /** Returns whether a queued copy still has to read the dropped file. */
+    isSourceInUse: (uri: string) =>
+      hasRow(`state = 'queued' AND content ->> 'uri' = ?`, [uri]),
+
+    isDirectoryInUse: (gridId: string) =>
+      hasRow('directory_grid_id = ?', [gridId]),
 
     completeCopy: (id: string, content: ShelfContent & { sizeBytes: number }) =>
       execute(
@@ -168,10 +217,15 @@ export function createShelfItemRepository({ execute, queryRows }: SqlExecutor) {
         [state, JSON.stringify(ids), previousState]
       ),
 
+    /** Deletes the item even if it is removed, so that Undo cannot restore it. */
+    releaseItem: (id: string) =>
+      execute(`UPDATE shelf_items SET state = 'deleted' WHERE id = ?`, [id]),
+
     /** Deletes a shelf's items. Those still being copied go to another shelf. */
     async releaseGridItems(gridId: string, fallbackGridId: string) {
       await execute(
-        `UPDATE shelf_items SET grid_id = ? WHERE state = 'copying' AND grid_id = ?`,
+        `UPDATE shelf_items SET grid_id = ?
+         WHERE state IN ('queued', 'copying') AND grid_id = ?`,
         [fallbackGridId, gridId]
       );
       await execute(
@@ -189,8 +243,8 @@ export function createShelfItemRepository({ execute, queryRows }: SqlExecutor) {
 
     /** Lists the deleted items whose files no task needs. */
     listPurgeableItems: () =>
-      queryRows<Pick<NewShelfItem, 'id' | 'directoryUri'>>(
-        `SELECT id, directory_uri AS directoryUri FROM shelf_items
+      queryRows<{ id: string; directoryGridId: string | null }>(
+        `SELECT id, directory_grid_id AS directoryGridId FROM shelf_items
          WHERE state = 'deleted' AND NOT EXISTS (
            SELECT 1 FROM task_items
            WHERE shelf_item_id = shelf_items.id AND is_unfinished = 1)`

@@ -21,7 +21,8 @@ export type ItemOutcome =
   | 'shared'
   | 'uploaded';
 
-export type ItemNote = 'firstFrameOnly' | 'laterStepsSkipped' | 'originalKept';
+export type ItemNote =
+  'firstFrameOnly' | 'laterStepsSkipped' | 'originalKept' | 'someFilesKept';
 
 /** Tracks one dropped item through the steps of its task. */
 export interface TaskItem {

@@ -30,34 +30,3 @@ export async function isEntryReachable(
     throw error;
   }
 }
-
-async function countDigests(files: FileService, { kind, uri }: FileSystemItem) {
-  const entries =
-    kind === 'file'
-      ? [{ uri, isDirectory: false }]
-      : await listDescendants(files, uri);
-  const counts = new Map<string, number>();
-  for (const entry of entries) {
-    const digest = entry.isDirectory
-      ? 'directory'
-      : await files.calculateSha256(entry.uri);
-    counts.set(digest, (counts.get(digest) ?? 0) + 1);
-  }
-  return counts;
-}
-
-/**
- * Returns whether `copy` has the contents of every file that `source` has now.
- * It compares digests, not paths, because a copy's names can differ.
- */
-export async function isContainedInCopy(
-  files: FileService,
-  source: FileSystemItem,
-  copy: FileSystemItem
-): Promise<boolean> {
-  const copyCounts = await countDigests(files, copy);
-  const sourceCounts = await countDigests(files, source);
-  return [...sourceCounts].every(
-    ([digest, count]) => count <= (copyCounts.get(digest) ?? 0)
-  );
-}

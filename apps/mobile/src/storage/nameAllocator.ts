@@ -11,6 +11,8 @@ interface DirectoryIndex {
   entries: Map<string, DirectoryEntry>;
   /** Spares a drop of many equal names from counting up from 1 each time. */
   lastCopyNumbers: Map<string, number>;
+  /** The URIs that are known to lead to other directories than this one. */
+  distinctUris: Set<string>;
 }
 
 export interface EntryRequest {
@@ -27,6 +29,7 @@ export function createNameAllocator(files: FileService) {
   // Choosing and creating under one lock keeps parallel tasks off one name.
   const serialize = pLimit(1);
   const indexes = new Map<string, DirectoryIndex>();
+  const directoryUrisByCreatedName = new Map<string, Set<string>>();
 
   async function getIndex(directoryUri: string): Promise<DirectoryIndex> {
     let index = indexes.get(directoryUri);
@@ -37,6 +40,7 @@ export function createNameAllocator(files: FileService) {
           entries.map((entry) => [getNameKey(entry.name), entry])
         ),
         lastCopyNumbers: new Map(),
+        distinctUris: new Set(),
       };
       indexes.set(directoryUri, index);
     }
@@ -52,18 +56,44 @@ export function createNameAllocator(files: FileService) {
     return numberFileName(name, copyNumber);
   }
 
+  /**
+   * Returns whether `name` was created here through another URI. One directory
+   * can have several, as when it was picked twice.
+   */
+  async function isTakenThroughAlias(directoryUri: string, name: string) {
+    const key = getNameKey(name);
+    const { distinctUris, entries } = await getIndex(directoryUri);
+    const possibleAliases = [
+      ...(directoryUrisByCreatedName.get(key) ?? []),
+    ].filter((uri) => uri !== directoryUri && !distinctUris.has(uri));
+    if (possibleAliases.length === 0) return false;
+
+    const entry = (await files.listDirectory(directoryUri)).find(
+      (candidate) => getNameKey(candidate.name) === key
+    );
+    if (entry) entries.set(key, entry);
+    else possibleAliases.forEach((uri) => distinctUris.add(uri));
+    return entry !== undefined;
+  }
+
   async function createUniqueEntry(
     request: EntryRequest
   ): Promise<DirectoryEntry> {
     const { directoryUri, mimeType } = request;
     const index = await getIndex(directoryUri);
     const name = findFreeName(index, sanitizeFileName(request.name));
+    if (await isTakenThroughAlias(directoryUri, name)) {
+      return createUniqueEntry(request);
+    }
     await request.beforeCreate?.(name);
     const entry =
       mimeType === null
         ? await files.createDirectory(directoryUri, name)
         : await files.createFile(directoryUri, name, mimeType);
-    index.entries.set(getNameKey(name), entry);
+    const key = getNameKey(name);
+    const directoryUris = directoryUrisByCreatedName.get(key) ?? new Set();
+    directoryUrisByCreatedName.set(key, directoryUris.add(directoryUri));
+    index.entries.set(key, entry);
     index.entries.set(getNameKey(entry.name), entry);
 
     // If another app took the name after the listing, this is that app's entry.
@@ -97,7 +127,11 @@ export function createNameAllocator(files: FileService) {
       }),
 
     /** Makes the next batch see what changed outside the app. */
-    clearListings: () => indexes.clear(),
+    clearListings: () =>
+      serialize(() => {
+        indexes.clear();
+        directoryUrisByCreatedName.clear();
+      }),
   };
 }
 

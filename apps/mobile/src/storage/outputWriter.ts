@@ -6,6 +6,7 @@ import { hasFailureCode, logUnexpectedError } from '../services/failures';
 import type { FileService } from '../services/fileService';
 import { isEntryReachable, listDescendants } from './entryTree';
 import { createNameAllocator, isEntryEmpty } from './nameAllocator';
+import { isPartialCopy } from './partialCopy';
 import { copyContents, type CopyOptions } from './verifiedCopy';
 
 interface OutputRequest extends CopyOptions {
@@ -36,28 +37,41 @@ export function createOutputWriter(files: FileService, database: Database) {
       const entry = entries.find((candidate) => candidate.name === name);
       return entry && (await isEntryEmpty(files, entry)) ? entry.uri : null;
     }
-    if (source.kind === 'file') {
-      const size = (await files.getFileSize(uri)) ?? 0;
-      if (size < source.sizeBytes || source.origin !== 'original') return uri;
-    }
-    return (await isEntryReachable(files, source)) ? uri : null;
+    return (await isPartialCopy(files, uri, source)) ? uri : null;
+  }
+
+  async function deleteOutput(taskItemId: string, uri: string | null) {
+    if (uri) await files.deleteEntry(uri);
+    await names.clearListings();
+    await pendingOutputs.deleteOutput(taskItemId);
   }
 
   async function discardInterruptedOutput(output: PendingOutput) {
     try {
-      const uri = await findPartialUri(output);
-      if (uri) await files.deleteEntry(uri);
+      await deleteOutput(output.taskItemId, await findPartialUri(output));
     } catch (error) {
-      if (hasFailureCode(error, 'accessDenied')) return;
-      if (!hasFailureCode(error, 'fileNotFound')) throw error;
+      // Without its source, the output may be all that is left of the data.
+      if (!hasFailureCode(error, 'accessDenied', 'fileNotFound')) throw error;
     }
-    names.clearListings();
-    await pendingOutputs.deleteOutput(output.taskItemId);
   }
 
-  async function discardFailedOutput(output: PendingOutput) {
-    if (output.uri) await files.deleteEntry(output.uri);
-    await discardInterruptedOutput(output);
+  async function discardInterruptedOutputs(outputs: readonly PendingOutput[]) {
+    for (const output of outputs) {
+      await discardInterruptedOutput(output).catch(logUnexpectedError);
+    }
+  }
+
+  const discardFailedOutput = (output: PendingOutput) =>
+    output.uri
+      ? deleteOutput(output.taskItemId, output.uri)
+      : discardInterruptedOutput(output);
+
+  async function isCopyPresent(copy: FileSystemItem) {
+    if (!(await isEntryReachable(files, copy))) return false;
+    return (
+      copy.kind === 'directory' ||
+      (await files.getFileSize(copy.uri)) === copy.sizeBytes
+    );
   }
 
   async function countSubdirectories({ kind, uri }: FileSystemItem) {
@@ -123,18 +137,24 @@ export function createOutputWriter(files: FileService, database: Database) {
     async writeOutput(request: OutputRequest) {
       const previous = await pendingOutputs.findOutput(request.taskItemId);
       const copy = previous?.verifiedCopy;
-      if (copy && (await isEntryReachable(files, copy))) {
+      if (copy && (await isCopyPresent(copy))) {
         return { copy, isResumed: true };
       }
-      if (previous && !copy) await discardInterruptedOutput(previous);
+      if (previous && !copy) {
+        await discardInterruptedOutput({ ...previous, source: request.source });
+      }
       return { copy: await writeNewOutput(request), isResumed: false };
     },
 
-    async discardInterruptedOutputs() {
-      for (const output of await pendingOutputs.listPartialOutputs()) {
-        await discardInterruptedOutput(output).catch(logUnexpectedError);
-      }
-    },
+    /** Leaves directories to their tasks, because comparing one takes long. */
+    discardPartialFiles: () =>
+      pendingOutputs.listPartialFiles().then(discardInterruptedOutputs),
+
+    /** The tasks must not be running. */
+    discardPartialOutputs: (taskIds: readonly string[]) =>
+      pendingOutputs
+        .listPartialOutputs(taskIds)
+        .then(discardInterruptedOutputs),
 
     clearListings: names.clearListings,
   };

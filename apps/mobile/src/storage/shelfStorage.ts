@@ -1,123 +1,149 @@
-import type { Database } from '../database/database';
-import type { FileItem } from '../models/inputItem';
+import pLimit from 'p-limit';
+
+import type { Database, Repositories } from '../database/database';
+import type { ShelfCopy } from '../database/shelfItemRepository';
 import type { ShelfContent, ShelfItem } from '../models/shelfItem';
 import { createEmitter } from '../services/createEmitter';
 import { logUnexpectedError } from '../services/failures';
 import type { FileService } from '../services/fileService';
+import { listSourceReleases } from './releaser';
 import { copyIntoStorage, type CopyOptions } from './verifiedCopy';
 
 const SHELVES_DIRECTORY = 'shelves';
+
+/** Returns the default grid's ID if `preferredGridId` has been deleted. */
+export async function findShelfGridId(
+  { grids, settings }: Repositories,
+  preferredGridId: string
+): Promise<string> {
+  return (await grids.hasGrid(preferredGridId))
+    ? preferredGridId
+    : (await settings.getSettings()).defaultGridId;
+}
 
 /** Keeps the shelf's rows and files in step. */
 export function createShelfStorage(files: FileService, database: Database) {
   const { shelfItems } = database;
   const changes = createEmitter();
+  const serializePurges = pLimit(1);
+  let interruptedCopies: ShelfCopy[] = [];
+
+  const deletePath = (...path: string[]) =>
+    files.deleteEntry(
+      files.getStorageUri('documents', [SHELVES_DIRECTORY, ...path])
+    );
 
   /** Deletes the files, then the rows, of deleted items that no task needs. */
-  async function purgeItems() {
-    const items = await shelfItems.listPurgeableItems();
-    if (items.length === 0) return;
-    for (const { directoryUri } of items) {
-      if (directoryUri) await files.deleteEntry(directoryUri);
-    }
-    await shelfItems.purgeItems(items.map(({ id }) => id));
-  }
-
-  /** Inserts the row and returns the path of the item's directory. */
-  function insertItem(
-    id: string,
-    preferredGridId: string,
-    content: ShelfContent
-  ) {
-    return database.runTransaction(async (transaction) => {
-      const gridId = (await transaction.grids.hasGrid(preferredGridId))
-        ? preferredGridId
-        : (await transaction.settings.getSettings()).defaultGridId;
-      const path = [SHELVES_DIRECTORY, gridId, id];
-      const directoryUri =
-        content.kind === 'file' ? files.getStorageUri('documents', path) : null;
-      // A failed attempt with this ID may have left its row behind.
-      await transaction.shelfItems.purgeItems([id]);
-      await transaction.shelfItems.insertItem({
-        id,
-        gridId,
-        content,
-        directoryUri,
-      });
-      return path;
+  const purgeItems = () =>
+    serializePurges(async () => {
+      const purgedIds: string[] = [];
+      for (const item of await shelfItems.listPurgeableItems()) {
+        try {
+          if (item.directoryGridId)
+            await deletePath(item.directoryGridId, item.id);
+          purgedIds.push(item.id);
+        } catch (error) {
+          logUnexpectedError(error);
+        }
+      }
+      if (purgedIds.length > 0) await shelfItems.purgeItems(purgedIds);
     });
+
+  async function discardFailedCopy({ id, state, source }: ShelfCopy) {
+    await database.runTransaction(async (transaction) => {
+      await transaction.shelfItems.changeState([id], state, 'deleted');
+      // A temporary copy stays, because the user can drop it again.
+      if (source.origin !== 'original') return;
+      await transaction.pendingReleases.insertReleases(
+        listSourceReleases([source])
+      );
+    });
+    await purgeItems();
   }
 
-  async function copyFile(
-    id: string,
-    file: FileItem,
-    path: string[],
-    options: CopyOptions
-  ) {
+  async function copyFile(copy: ShelfCopy, options: CopyOptions) {
+    const { id, state, directoryGridId, name, source } = copy;
     try {
-      const name = await shelfItems.getName(id);
-      const copy = await copyIntoStorage(
+      const file = await copyIntoStorage(
         files,
-        { ...file, name },
-        path,
+        { ...source, name },
+        [SHELVES_DIRECTORY, directoryGridId, id],
         options
       );
-      await shelfItems.completeCopy(id, { ...copy, origin: 'shelf' });
+      await database.runTransaction(async (transaction) => {
+        await transaction.shelfItems.completeCopy(id, {
+          ...file,
+          origin: 'shelf',
+        });
+        if (state !== 'queued') return;
+        await transaction.pendingReleases.insertReleases(
+          listSourceReleases([source])
+        );
+      });
     } catch (error) {
-      await shelfItems
-        .changeState([id], 'copying', 'deleted')
-        .then(purgeItems)
-        .catch(logUnexpectedError);
+      await discardFailedCopy(copy).catch(logUnexpectedError);
       throw error;
     }
+    changes.emit();
   }
 
   return {
     onChange: changes.subscribe,
     purgeItems,
+    copyFile,
 
-    /**
-     * Adds `content` once per `id`. If the grid was deleted meanwhile, the item
-     * goes to the default grid's shelf.
-     */
+    /** Adds a task's output once per `id`, however often it is repeated. */
     async addItem(
       id: string,
-      gridId: string,
+      preferredGridId: string,
       content: ShelfContent,
       options: CopyOptions
     ): Promise<ShelfItem> {
-      const [existingItem] = await shelfItems.findItems([id]);
-      if (existingItem) return existingItem;
-
-      const path = await insertItem(id, gridId, content);
-      if (content.kind === 'file') await copyFile(id, content, path, options);
+      const previousState = await shelfItems.findState(id);
+      // A purge that is under way must not delete the new attempt's file.
+      if (previousState === 'deleted') await purgeItems();
+      if (previousState !== 'ready') {
+        const [copy] = await database.runTransaction(async (transaction) => {
+          const gridId = await findShelfGridId(transaction, preferredGridId);
+          await transaction.shelfItems.insertItem(
+            id,
+            gridId,
+            content,
+            'copying'
+          );
+          return transaction.shelfItems.findCopies([id]);
+        });
+        if (copy) await copyFile(copy, options);
+        else changes.emit();
+      }
       const [item] = await shelfItems.findItems([id]);
       if (!item)
         throw new Error(`Shelf item ${id} was deleted while being added`);
-      changes.emit();
       return item;
     },
 
     /** Takes an item off its shelf. Its file stays until `purgeItems`. */
     async releaseItem(id: string) {
-      await shelfItems.changeState([id], 'ready', 'deleted');
+      await shelfItems.releaseItem(id);
       changes.emit();
     },
 
     /** Keeps the directory while moved items or tasks have files in it. */
     async deleteGridFiles(gridId: string) {
       await purgeItems();
-      const uri = await files.createStorageDirectory('documents', [
-        SHELVES_DIRECTORY,
-        gridId,
-      ]);
-      if ((await files.listDirectory(uri)).length === 0)
-        await files.deleteEntry(uri);
+      if (!(await shelfItems.isDirectoryInUse(gridId)))
+        await deletePath(gridId);
     },
 
-    async discardInterruptedItems() {
+    async recoverInterruptedItems() {
+      interruptedCopies = await shelfItems.listQueuedCopies();
       await shelfItems.releaseInterruptedItems();
       await purgeItems();
     },
+
+    /** Returns, only once, the copies that an earlier process left queued. */
+    takeInterruptedCopies: () => interruptedCopies.splice(0),
   };
 }
+
+export type ShelfStorage = ReturnType<typeof createShelfStorage>;

@@ -1,5 +1,5 @@
 import type { Database } from '../database/database';
-import type { FileItem, InputItem } from '../models/inputItem';
+import type { FileItem } from '../models/inputItem';
 import type { FileService } from '../services/fileService';
 import { copyIntoStorage, type CopyOptions } from './verifiedCopy';
 
@@ -40,17 +40,6 @@ export function createTaskStorage(files: FileService, database: Database) {
     },
 
     deleteStepInput: (key: StepInputKey) => deletePath(getPath(key)),
-
-    /** Gives up the temporary copies and grants that no task has yet to read. */
-    async releaseSources(items: readonly InputItem[]) {
-      for (const item of items) {
-        if (item.kind !== 'file' || item.origin === 'shelf') continue;
-        if (await database.taskItems.isSourceInUse(item.uri)) continue;
-        await (item.origin === 'original'
-          ? files.releaseFileAccess(item.uri)
-          : files.discardTemporaryCopy(item.uri));
-      }
-    },
 
     async deleteOrphans() {
       const uri = await files.createStorageDirectory('documents', [

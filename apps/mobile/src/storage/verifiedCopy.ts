@@ -4,6 +4,7 @@ import { AppError } from '../models/failure';
 import { sanitizeFileName } from '../models/fileName';
 import type { FileItem } from '../models/inputItem';
 import type { FileSystemItem } from '../models/itemKind';
+import { logUnexpectedError } from '../services/failures';
 import type { FileService } from '../services/fileService';
 import { CHUNK_BYTES } from './fileContents';
 import { createNameAllocator } from './nameAllocator';
@@ -42,7 +43,7 @@ async function streamFile(
       for (;;) {
         signal?.throwIfAborted();
         const chunk = await reader.readChunk(CHUNK_BYTES);
-        if (chunk.length === 0) return byteCount;
+        if (chunk.length === 0) break;
         await writer.writeChunk(chunk);
         byteCount += chunk.length;
         onProgress?.(byteCount / Math.max(byteCount, expectedByteCount));
@@ -53,6 +54,9 @@ async function streamFile(
   } finally {
     await reader.close();
   }
+  // A stream that always ends early would also give matching digests.
+  if (byteCount < expectedByteCount) throw new AppError('copyMismatch');
+  return byteCount;
 }
 
 async function copyFile(
@@ -139,7 +143,7 @@ export async function copyIntoStorage(
       sizeBytes: await copyFile(files, file.uri, uri, options),
     };
   } catch (error) {
-    await files.deleteEntry(directoryUri);
+    await files.deleteEntry(directoryUri).catch(logUnexpectedError);
     throw error;
   }
 }

@@ -73,11 +73,23 @@ export function createDestinationStore({ api, database, services }: Runtime) {
 
     async saveDestination(id, values) {
       const { destination, secret } = await buildLogin(id, values);
-      // A keychain failure rolls the row back.
-      await database.runTransaction(async ({ destinations }) => {
-        await destinations.saveDestination(destination);
-        await writeDestinationSecret(services.secrets, destination, secret);
-      });
+      // A keychain cannot be listed, so a new secret needs its row first.
+      if (id === null) {
+        await database.destinations.saveDestination({
+          ...destination,
+          hasSecret: false,
+        });
+      }
+      try {
+        // A keychain failure rolls the changes back.
+        await database.runTransaction(async ({ destinations }) => {
+          await destinations.saveDestination(destination);
+          await writeDestinationSecret(services.secrets, destination, secret);
+        });
+      } catch (error) {
+        if (id === null) await get().deleteDestination(destination.id);
+        throw error;
+      }
       await get().loadDestinations();
       return destination;
     },

@@ -4,6 +4,7 @@ import {
   DatabaseOpenError,
   type DatabaseProblem,
 } from '../database/openConnection';
+import { i18n } from '../i18n';
 import type { Runtime } from '../runtime/createRuntime';
 import { hasFailureCode, logUnexpectedError } from '../services/failures';
 import type { DataStores } from './dataStores';
@@ -39,6 +40,24 @@ async function loadFirstScreen(stores: DataStores) {
   ]);
 }
 
+/** Returns a file that fails again to the input bar, if it is still readable. */
+async function resumeShelfCopies(runtime: Runtime, stores: DataStores) {
+  const failedCopies = await stores.shelf.getState().resumeCopies();
+  if (failedCopies.length === 0) return;
+  const readableCopies = failedCopies.filter(
+    ({ failure: { code } }) =>
+      code !== 'fileNotFound' && code !== 'accessDenied'
+  );
+  stores.input.getState().addItems(readableCopies.map(({ source }) => source));
+  runtime.showNotice({
+    tone: 'error',
+    message: i18n.t('notifications.stashInterrupted', {
+      count: failedCopies.length,
+      name: failedCopies[0]?.source.name,
+    }),
+  });
+}
+
 export function createStartupStore(
   runtime: Runtime,
   stores: DataStores,
@@ -56,6 +75,7 @@ export function createStartupStore(
         set({ status: 'ready', problem: null });
         await stores.tiles.getState().loadAllTiles();
         onLoaded();
+        void resumeShelfCopies(runtime, stores);
       } catch (error) {
         logUnexpectedError(error);
         loading = null;

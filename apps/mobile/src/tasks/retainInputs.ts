@@ -20,7 +20,7 @@ async function retainInput(
     : await storage.tasks.saveStepInput(key, source, { signal });
   await database.taskItems.updateItem({ ...item, current, isRetained: true });
   if (source.origin === 'temporaryCopy')
-    await storage.tasks.releaseSources([source]);
+    await storage.releases.releaseSources([source]);
 }
 
 /**

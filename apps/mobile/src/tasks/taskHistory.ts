@@ -1,18 +1,35 @@
 import type { ActionDependencies } from '../actions/action';
 import type { HostedResource } from '../database/hostedResourceRepository';
+import type { Release } from '../database/pendingReleaseRepository';
 import { AppError } from '../models/failure';
-import { summarizeResults } from '../models/taskItem';
+import { summarizeResults, type TaskItem } from '../models/taskItem';
+import { listSourceReleases } from '../storage/releaser';
 import { loadItemResults, releaseTaskFiles } from './taskResults';
 
 export interface ClearSummary {
   taskCount: number;
   /** Counts the links and images that clearing would leave undeletable. */
   deletableCount: number;
+  /** Counts the tasks that made those links and images. */
+  deletableTaskCount: number;
+}
+
+function listReleases(
+  items: readonly TaskItem[],
+  resources: readonly HostedResource[]
+): Release[] {
+  return [
+    ...listSourceReleases(items.map(({ source }) => source)),
+    ...resources.map(({ secretRef }): Release => ({
+      kind: 'secret',
+      key: secretRef,
+    })),
+  ];
 }
 
 /** Changes ended tasks: deletes what they put on the server, and clears them. */
 export function createTaskHistory(dependencies: ActionDependencies) {
-  const { api, database, services } = dependencies;
+  const { api, database, services, storage } = dependencies;
 
   async function deleteFromServer({
     kind,
@@ -48,7 +65,10 @@ export function createTaskHistory(dependencies: ActionDependencies) {
           if (!item || (itemId && item.id !== itemId)) continue;
           await deleteFromServer(resource);
           await database.runTransaction(
-            async ({ hostedResources, taskItems }) => {
+            async ({ hostedResources, pendingReleases, taskItems }) => {
+              await pendingReleases.insertReleases(
+                listReleases([item], [resource])
+              );
               await hostedResources.deleteResource(resource.secretRef);
               await taskItems.updateItem({
                 ...item,
@@ -58,9 +78,9 @@ export function createTaskHistory(dependencies: ActionDependencies) {
               });
             }
           );
-          await services.secrets.deleteSecret(resource.secretRef);
         }
       } finally {
+        await releaseTaskFiles(dependencies, [taskId]);
         await updateTaskResult(taskId);
       }
     },
@@ -69,11 +89,18 @@ export function createTaskHistory(dependencies: ActionDependencies) {
       const taskIds = await database.tasks.listEndedTaskIds();
       const resources = await database.hostedResources.listResources(taskIds);
       const itemIds = new Set(resources.map(({ taskItemId }) => taskItemId));
-      return { taskCount: taskIds.length, deletableCount: itemIds.size };
+      return {
+        taskCount: taskIds.length,
+        deletableCount: itemIds.size,
+        deletableTaskCount: new Set(resources.map(({ taskId }) => taskId)).size,
+      };
     },
 
     async clearEndedTasks({ keepDeletable }: { keepDeletable: boolean }) {
-      const cleared = await database.runTransaction(async (transaction) => {
+      await storage.outputs.discardPartialOutputs(
+        await database.tasks.listEndedTaskIds()
+      );
+      const clearedIds = await database.runTransaction(async (transaction) => {
         const endedIds = await transaction.tasks.listEndedTaskIds();
         const resources =
           await transaction.hostedResources.listResources(endedIds);
@@ -83,16 +110,12 @@ export function createTaskHistory(dependencies: ActionDependencies) {
         const taskIds = endedIds.filter((id) => !keptIds.has(id));
         const items = await transaction.taskItems.listUnfinishedItems(taskIds);
         await transaction.tasks.deleteTasks(taskIds);
-        return {
-          taskIds,
-          sources: items.map(({ source }) => source),
-          resources: keepDeletable ? [] : resources,
-        };
+        await transaction.pendingReleases.insertReleases(
+          listReleases(items, keepDeletable ? [] : resources)
+        );
+        return taskIds;
       });
-      await releaseTaskFiles(dependencies, cleared.taskIds, cleared.sources);
-      for (const { secretRef } of cleared.resources) {
-        await services.secrets.deleteSecret(secretRef);
-      }
+      await releaseTaskFiles(dependencies, clearedIds);
     },
   };
 }

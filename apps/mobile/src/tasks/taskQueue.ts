@@ -1,5 +1,4 @@
 import type { ActionDependencies } from '../actions/action';
-import type { Failure } from '../models/failure';
 import type { Task } from '../models/task';
 import {
   INITIAL_PROGRESS,
@@ -11,7 +10,7 @@ import { createEmitter } from '../services/createEmitter';
 import { logUnexpectedError, toFailure } from '../services/failures';
 import type { QueueConditions } from './queueConditions';
 import { retainInputs } from './retainInputs';
-import { endTask } from './taskResults';
+import { endTask, type EndReason } from './taskResults';
 import { runTask } from './taskRunner';
 
 const PROGRESS_INTERVAL_MS = 250;
@@ -118,10 +117,7 @@ export function createTaskQueue(
     scheduleTasks();
   }
 
-  async function endEntry(
-    entry: QueueEntry,
-    reason: Failure | 'cancelled' | null
-  ) {
+  async function endEntry(entry: QueueEntry, reason: EndReason) {
     clearTimeout(entry.retryTimer);
     await entry.inputRetention;
     let task: Task;

@@ -3,7 +3,6 @@ import { producesLinks } from '../actions/chain';
 import type { Repositories } from '../database/database';
 import { describeTaskTitle } from '../i18n/taskText';
 import type { Failure } from '../models/failure';
-import type { InputItem } from '../models/inputItem';
 import type { Task } from '../models/task';
 import {
   buildItemResult,
@@ -11,6 +10,10 @@ import {
   type ItemResult,
 } from '../models/taskItem';
 import { logUnexpectedError } from '../services/failures';
+import { listSourceReleases } from '../storage/releaser';
+
+/** Null means that every item ran, so their results decide. */
+export type EndReason = Failure | 'cancelled' | null;
 
 export async function loadItemResults(
   { taskItems, hostedResources }: Repositories,
@@ -33,68 +36,67 @@ function findItemFailure(results: readonly ItemResult[]): Failure | null {
 /** Deletes the copies, grants and shelf files that only these tasks needed. */
 export async function releaseTaskFiles(
   { storage }: ActionDependencies,
-  taskIds: readonly string[],
-  sources: readonly InputItem[]
+  taskIds: readonly string[]
 ): Promise<void> {
-  const releases = [
-    ...taskIds.map(storage.tasks.deleteUnusedFiles),
-    storage.tasks.releaseSources(sources),
-    storage.shelf.purgeItems(),
-  ];
-  await Promise.all(
-    releases.map((release) => release.catch(logUnexpectedError))
+  for (const taskId of taskIds) {
+    await storage.tasks.deleteUnusedFiles(taskId).catch(logUnexpectedError);
+  }
+  await storage.releases.runPendingReleases();
+  await storage.shelf.purgeItems().catch(logUnexpectedError);
+}
+
+function buildSearchText(task: Task, results: readonly ItemResult[]): string {
+  const names = results.flatMap(({ sourceName, outputName }) => [
+    sourceName,
+    outputName,
+  ]);
+  const terms = [describeTaskTitle(task), task.appearance.label, ...names];
+  return [...new Set(terms)].join('\n');
+}
+
+async function saveEndedTask(
+  transaction: Repositories,
+  task: Task,
+  reason: EndReason
+): Promise<Task> {
+  const { pendingReleases, taskItems, tasks } = transaction;
+  const isCancelled = reason === 'cancelled';
+  if (isCancelled) await taskItems.cancelUnfinishedItems(task.id);
+  const results = await loadItemResults(transaction, task.id);
+  const result = summarizeResults(results);
+  const failure = isCancelled ? null : (reason ?? findItemFailure(results));
+  const finalState = failure ? 'failed' : 'succeeded';
+  const endedTask: Task = {
+    ...task,
+    state: isCancelled ? 'cancelled' : finalState,
+    failure,
+    result,
+    isClipboardPending:
+      !isCancelled && result.linkCount > 0 && producesLinks(task.steps),
+    endedAt: Date.now(),
+  };
+  await tasks.updateTask(endedTask);
+  await tasks.setSearchText(task.id, buildSearchText(task, results));
+  const items = await taskItems.listItems(task.id);
+  await pendingReleases.insertReleases(
+    listSourceReleases(items.map(({ source }) => source))
   );
+  return endedTask;
 }
 
 /** Stores a task's final state and result, and releases its files. */
 export async function endTask(
   dependencies: ActionDependencies,
   task: Task,
-  reason: Failure | 'cancelled' | null
+  reason: EndReason
 ): Promise<Task> {
-  const isCancelled = reason === 'cancelled';
-  const { endedTask, items } = await dependencies.database.runTransaction(
-    async (transaction) => {
-      if (isCancelled)
-        await transaction.taskItems.cancelUnfinishedItems(task.id);
-      const results = await loadItemResults(transaction, task.id);
-      const result = summarizeResults(results);
-      const failure = isCancelled ? null : (reason ?? findItemFailure(results));
-      const finalState = failure ? 'failed' : 'succeeded';
-      const endedTask: Task = {
-        ...task,
-        state: isCancelled ? 'cancelled' : finalState,
-        failure,
-        result,
-        isClipboardPending:
-          !isCancelled && result.linkCount > 0 && producesLinks(task.steps),
-        endedAt: Date.now(),
-      };
-      const searchTerms = results.flatMap(({ sourceName, outputName }) => [
-        sourceName,
-        outputName,
-      ]);
-      await transaction.tasks.updateTask(endedTask);
-      await transaction.tasks.setSearchText(
-        task.id,
-        [
-          ...new Set([
-            describeTaskTitle(task),
-            task.appearance.label,
-            ...searchTerms,
-          ]),
-        ].join('\n')
-      );
-      return {
-        endedTask,
-        items: await transaction.taskItems.listItems(task.id),
-      };
-    }
+  const { database, storage } = dependencies;
+  await storage.outputs
+    .discardPartialOutputs([task.id])
+    .catch(logUnexpectedError);
+  const endedTask = await database.runTransaction((transaction) =>
+    saveEndedTask(transaction, task, reason)
   );
-  await releaseTaskFiles(
-    dependencies,
-    [task.id],
-    items.map(({ source }) => source)
-  );
+  await releaseTaskFiles(dependencies, [task.id]);
   return endedTask;
 }

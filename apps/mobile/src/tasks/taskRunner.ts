@@ -38,7 +38,7 @@ async function runSteps(
   const { database, storage } = dependencies;
   const task = run.getTask();
   await database.tasks.updateTask(task);
-  storage.outputs.clearListings();
+  void storage.outputs.clearListings();
   let items = await database.taskItems.listItems(task.id);
   const tracker = createProgressTracker(task, items);
 
