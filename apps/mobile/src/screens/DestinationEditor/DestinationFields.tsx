@@ -53,6 +53,12 @@ export function DestinationFields({
           }}
         />
       )}
+      <Box flexDirection="row" gap="s">
+        <Icon icon={ShieldCheck} color="textMuted" size={18} />
+        <Text variant="detail" flex={1}>
+          {t('destinations.relayNote')}
+        </Text>
+      </Box>
       <DestinationField
         name="name"
         label={t('destinations.fields.name')}
@@ -74,18 +80,6 @@ export function DestinationFields({
         returnKeyType="done"
         onSubmitEditing={Keyboard.dismiss}
       />
-      <Box
-        flexDirection="row"
-        gap="m"
-        padding="m"
-        borderRadius="card"
-        backgroundColor="surface"
-      >
-        <Icon icon={ShieldCheck} color="textMuted" />
-        <Text variant="detail" flex={1}>
-          {t('destinations.relayNote')}
-        </Text>
-      </Box>
     </>
   );
 }

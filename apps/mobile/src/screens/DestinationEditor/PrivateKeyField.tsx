@@ -5,7 +5,7 @@ import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useDestinationStore } from '../../hooks/storeHooks';
-import { useRunAction } from '../../hooks/useRunAction';
+import { useRunExclusiveAction } from '../../hooks/useRunExclusiveAction';
 import type { DestinationFormValues } from '../../models/destinationForm';
 import { findPrivateKeyProblem } from '../../models/destinationInput';
 import { DestinationField } from './DestinationField';
@@ -13,7 +13,7 @@ import { StoredSecretField } from './StoredSecretField';
 
 export function PrivateKeyField({ isSaved }: { isSaved: boolean }) {
   const { t } = useTranslation();
-  const runAction = useRunAction();
+  const [runAction] = useRunExclusiveAction();
   const pickPrivateKey = useDestinationStore((state) => state.pickPrivateKey);
   const { getValues, setError, setValue } =
     useFormContext<DestinationFormValues>();

@@ -12,6 +12,7 @@ import {
   type DestinationFormValues,
 } from '../../models/destinationForm';
 import type { HostKeyChallenge } from '../../models/failure';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { logUnexpectedError, toFailure } from '../../services/failures';
 
 type Command = 'test' | 'save';
@@ -29,6 +30,7 @@ export function useDestinationCommands(
   onSaved: () => void
 ) {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const { playHaptic } = useServices();
   const { saveDestination, testConnection } = useDestinationStore(
     (state) => state
@@ -43,19 +45,18 @@ export function useDestinationCommands(
     challenge: HostKeyChallenge;
     command: Command;
   } | null>(null);
+  const isResultCurrent = result?.valuesJson === currentValuesJson;
 
   async function saveValues(values: DestinationFormValues) {
     // Without a pinned key the first upload would fail. A server that is
     // unreachable does not prevent saving.
-    if (
-      isOnline &&
-      needsHostKey(values) &&
-      result?.valuesJson !== currentValuesJson
-    ) {
+    if (isOnline && needsHostKey(values) && !isResultCurrent) {
       await testConnection(destinationId, values).catch((error: unknown) => {
         if (toFailure(error).hostKeyChallenge) throw error;
       });
     }
+    // During that request the user can edit the form, or discard it.
+    if (!navigation.isFocused()) return;
     await saveDestination(destinationId, getValues());
     onSaved();
   }
@@ -101,7 +102,7 @@ export function useDestinationCommands(
   return {
     activeCommand,
     challenge: prompt?.challenge ?? null,
-    result: !prompt && result?.valuesJson === currentValuesJson ? result : null,
+    result: isResultCurrent && !prompt ? result : null,
     runCommand,
     rejectHostKey: () => setPrompt(null),
     trustHostKey() {

@@ -1,8 +1,7 @@
-import { ActionIcon, ListRow, Text } from '@tiledrop/ui';
+import { ListRow, Text } from '@tiledrop/ui';
 import { useTranslation } from 'react-i18next';
 
-import { getAction } from '../../actions/registry';
-import { ACTION_ICONS } from '../../components/tileSymbols';
+import { ActionTypeIcon } from '../../components/ActionTypeIcon';
 import {
   formatDestinationAddress,
   type Destination,
@@ -12,16 +11,9 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 export function DestinationRow({ destination }: { destination: Destination }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const actionType = `${destination.type}Upload` as const;
   return (
     <ListRow
-      leading={
-        <ActionIcon
-          icon={ACTION_ICONS[actionType]}
-          color={getAction(actionType).color}
-          size={40}
-        />
-      }
+      leading={<ActionTypeIcon type={`${destination.type}Upload`} />}
       title={destination.name}
       subtitle={
         destination.hasSecret ? (

@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { useGridStore, useSettingsStore } from '../../hooks/storeHooks';
 import { useRunAction } from '../../hooks/useRunAction';
 import type { Grid } from '../../models/grid';
+import { moveId } from '../../models/ordering';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 
 interface GridMenuProps {
@@ -35,9 +36,10 @@ export function GridMenu({
   );
 
   function moveGrid(grid: Grid, offset: number) {
-    const orderedIds = grids.map(({ id }) => id).filter((id) => id !== grid.id);
-    orderedIds.splice(grid.position + offset, 0, grid.id);
-    void runAction(() => reorderGrids(orderedIds));
+    const gridIds = grids.map(({ id }) => id);
+    void runAction(() =>
+      reorderGrids(moveId(gridIds, grid.id, grid.position + offset))
+    );
   }
 
   function listMenuItems(grid: Grid): MenuItem[] {

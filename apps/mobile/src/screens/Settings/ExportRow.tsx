@@ -1,17 +1,17 @@
-import { ListRow, MenuSheet, useShowToast } from '@tiledrop/ui';
+import { ListRow, Sheet, Text, useShowToast } from '@tiledrop/ui';
 import FileUp from 'lucide-react-native/icons/file-up';
 import FolderDown from 'lucide-react-native/icons/folder-down';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useRunAction } from '../../hooks/useRunAction';
+import { useRunExclusiveAction } from '../../hooks/useRunExclusiveAction';
 import { useCommands } from '../../hooks/useRuntime';
 
 export function ExportRow() {
   const { t } = useTranslation();
   const commands = useCommands();
-  const runAction = useRunAction();
+  const [runAction] = useRunExclusiveAction();
   const showToast = useShowToast();
   const [isOpen, setIsOpen] = useState(false);
 
@@ -26,6 +26,11 @@ export function ExportRow() {
     }
   }
 
+  function runExport(exportBackup: () => Promise<unknown>) {
+    setIsOpen(false);
+    void runAction(exportBackup);
+  }
+
   return (
     <>
       <ListRow
@@ -33,24 +38,25 @@ export function ExportRow() {
         title={t('backup.export')}
         onPress={() => setIsOpen(true)}
       />
-      <MenuSheet
+      <Sheet
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
         title={t('backup.export')}
-        subtitle={t('backup.exportHint')}
-        items={[
-          {
-            title: t('backup.save'),
-            icon: FolderDown,
-            onPress: () => runAction(saveBackup),
-          },
-          {
-            title: t('backup.share'),
-            icon: Share2,
-            onPress: () => runAction(commands.shareBackup),
-          },
-        ]}
-      />
+      >
+        <Text variant="detail" marginBottom="s">
+          {t('backup.exportHint')}
+        </Text>
+        <ListRow
+          icon={FolderDown}
+          title={t('backup.save')}
+          onPress={() => runExport(saveBackup)}
+        />
+        <ListRow
+          icon={Share2}
+          title={t('backup.share')}
+          onPress={() => runExport(commands.shareBackup)}
+        />
+      </Sheet>
     </>
   );
 }

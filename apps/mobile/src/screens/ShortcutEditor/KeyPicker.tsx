@@ -13,6 +13,7 @@ const MODIFIERS = [
 const KEY_OPTIONS = [...'ABCDEFGHIJKLMNOPQRSTUVWXYZ1234567890'].map((key) => ({
   value: key,
   label: key,
+  isText: true,
 }));
 
 interface KeyPickerProps {

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { DiscardChangesSheet } from '../../components/DiscardChangesSheet';
 import { useTileStore } from '../../hooks/storeHooks';
 import { useKeyCapture } from '../../hooks/useKeyCapture';
-import { useRunAction } from '../../hooks/useRunAction';
+import { useRunExclusiveAction } from '../../hooks/useRunExclusiveAction';
 import {
   DEFAULT_SHORTEN_SHORTCUT,
   findShortcutConflict,
@@ -28,7 +28,7 @@ export function ShortcutForm({
 }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const runAction = useRunAction();
+  const [runAction] = useRunExclusiveAction();
   const { allTiles, setShortcut } = useTileStore((state) => state);
   const [combination, setCombination] = useState(
     parseShortcut(tile.shortcut ?? '')
@@ -48,7 +48,7 @@ export function ShortcutForm({
   }, [isSaved, navigation]);
 
   async function saveShortcut() {
-    setIsSaved(await runAction(() => setShortcut(tile.id, shortcut)));
+    if (await runAction(() => setShortcut(tile.id, shortcut))) setIsSaved(true);
   }
 
   return (

@@ -10,10 +10,11 @@ import {
 import X from 'lucide-react-native/icons/x';
 import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { useIsFeatureLocked } from '../../hooks/selectorHooks';
 import { useEntitlementStore } from '../../hooks/storeHooks';
-import { useRunAction } from '../../hooks/useRunAction';
+import { useRunExclusiveAction } from '../../hooks/useRunExclusiveAction';
 import { useRuntime } from '../../hooks/useRuntime';
 import { describeEntitlement } from '../../i18n/subscriptionText';
 import type { ScreenProps } from '../../navigation/routes';
@@ -23,12 +24,15 @@ import { PurchaseButtons } from './PurchaseButtons';
 import { StoreNotice } from './StoreNotice';
 import { SubscriptionTerms } from './SubscriptionTerms';
 
+// Below this height, terms in the footer would leave no room for the content.
+const MIN_FULL_LAYOUT_HEIGHT = 700;
+
 export function SubscriptionScreen({
   navigation,
 }: ScreenProps<'Subscription'>) {
   const { t } = useTranslation();
   const { services, showNotice } = useRuntime();
-  const runAction = useRunAction();
+  const [runAction] = useRunExclusiveAction();
   const { status, entitlement, loadOffer } = useEntitlementStore(
     (state) => state
   );
@@ -36,6 +40,9 @@ export function SubscriptionScreen({
   const [wasLockedOnMount] = useState(isLocked);
   const hasEverSubscribed =
     entitlement !== null && entitlement.status !== 'none';
+  const { fontScale, height } = useWindowDimensions();
+  const isCompact = height / fontScale < MIN_FULL_LAYOUT_HEIGHT;
+  const terms = <SubscriptionTerms isLocked={isLocked} />;
 
   useEffect(() => {
     void loadOffer();
@@ -67,7 +74,7 @@ export function SubscriptionScreen({
       footer={
         <>
           <StoreNotice />
-          <SubscriptionTerms isLocked={isLocked} />
+          {!isCompact && terms}
           {isLocked ? (
             <PurchaseButtons />
           ) : (
@@ -83,7 +90,7 @@ export function SubscriptionScreen({
       }
     >
       <Box alignItems="center" gap="xs" marginBottom="xl">
-        <ProArtwork />
+        {!isCompact && <ProArtwork />}
         <Text role="heading" variant="display" textAlign="center">
           {t('subscription.title')}
         </Text>
@@ -100,6 +107,7 @@ export function SubscriptionScreen({
             {t('subscription.tagline')}
           </Text>
         )}
+        {isCompact && <Box marginTop="s">{terms}</Box>}
       </Box>
       <FeatureList />
     </Screen>
