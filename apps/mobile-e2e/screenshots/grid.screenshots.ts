@@ -106,11 +106,11 @@ test('tasks', async ({ page, launchApp, captureScreen }) => {
   const phone = await launchApp({
     ...(await createWorkSeed()),
     device: {
-      isOnline: false,
       uploadSpeed: 'stalled',
       notificationPermission: 'denied',
     },
   });
+  await phone.setState({ isOnline: false });
   const [photo] = await createPhotos();
   for (const label of [
     'Image link',

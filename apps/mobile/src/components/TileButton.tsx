@@ -35,7 +35,7 @@ export function TileLabel({
       variant={isHighlighted ? 'captionStrong' : 'caption'}
       color={isHighlighted ? 'accent' : 'textSecondary'}
       textAlign="center"
-      maxWidth="96%"
+      maxWidth="92%"
       numberOfLines={lineCount}
       maxFontSizeMultiplier={MAX_TILE_FONT_SCALE}
       // A highlighted label clears the ring around the enlarged icon.

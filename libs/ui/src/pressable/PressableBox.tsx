@@ -26,7 +26,7 @@ interface FeedbackPressableProps extends Omit<
   PressableProps,
   'children' | 'style'
 > {
-  feedback?: 'opacity' | 'scale';
+  feedback?: 'opacity' | 'scale' | 'none';
   /** Defaults to `disabled`. */
   isDimmed?: boolean;
   style?: StyleProp<ViewStyle>;

@@ -9,7 +9,7 @@ import { useDragContext, useDragStore } from './DragProvider';
 
 const PREVIEW_SIZE = 56;
 /** Holds the preview clear of the finger and of the icon under it. */
-const FINGER_OFFSET = { x: 20, y: -52 };
+const FINGER_OFFSET = { x: 28, y: -58 };
 const CARD_ANGLES = ['4deg', '-7deg', '13deg'];
 
 function ItemStack({ items }: { items: readonly InputItem[] }) {

@@ -40,26 +40,28 @@ function PhotoCard() {
 export function EmptyGrid() {
   const { t } = useTranslation();
   return (
-    <EmptyState
-      message={t('grid.empty')}
-      illustration={
-        <Box aria-hidden alignItems="center" gap="gutter">
-          <PhotoCard />
-          <Box flexDirection="row" gap="m">
-            <DirectoryIcon color={tileColors.amber} icon={Star} />
-            <Box
-              width={sizes.tile}
-              height={sizes.tile}
-              borderRadius="tile"
-              borderWidth={1}
-              borderStyle="dashed"
-              borderColor="accent"
-              backgroundColor="accentSurface"
-            />
-            <ActionIcon color={tileColors.blue} icon={Link} />
+    <Box flexGrow={1} alignSelf="center" maxWidth={304}>
+      <EmptyState
+        message={t('grid.empty')}
+        illustration={
+          <Box aria-hidden alignItems="center" gap="gutter">
+            <PhotoCard />
+            <Box flexDirection="row" gap="m">
+              <DirectoryIcon color={tileColors.amber} icon={Star} />
+              <Box
+                width={sizes.tile}
+                height={sizes.tile}
+                borderRadius="tile"
+                borderWidth={1}
+                borderStyle="dashed"
+                borderColor="accent"
+                backgroundColor="accentSurface"
+              />
+              <ActionIcon color={tileColors.blue} icon={Link} />
+            </Box>
           </Box>
-        </Box>
-      }
-    />
+        }
+      />
+    </Box>
   );
 }

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { Box, Screen, useBackPress, useHasOpenOverlay } from '@tiledrop/ui';
+import { Screen, useBackPress, useHasOpenOverlay } from '@tiledrop/ui';
 import { useCallback, useState } from 'react';
 
 import { useDragOrigin } from '../../components/drag/DragProvider';
@@ -8,7 +8,7 @@ import { ChooseItemsSheet } from './ChooseItemsSheet';
 import { GridControls } from './GridControls';
 import { GridHeader } from './GridHeader';
 import { GridPager } from './GridPager';
-import { SidePanel } from './SidePanel';
+import { SidePanelScreen } from './SidePanelScreen';
 import { useGridLayout } from './useGridLayout';
 import { useUnseenFailures } from './useUnseenFailures';
 
@@ -29,32 +29,33 @@ export function GridScreen() {
   if (isEditing && dragOrigin !== null && isFocused) setIsEditing(false);
   useBackPress(isEditing && isExposed, stopEditing);
 
+  const header = (
+    <GridHeader
+      isEditing={isEditing}
+      onStartEditing={startEditing}
+      onStopEditing={stopEditing}
+    />
+  );
   const controls = <GridControls isEditing={isEditing} failures={failures} />;
+  const pager = (
+    <GridPager
+      isEditing={isEditing}
+      layout={layout}
+      onStartEditing={startEditing}
+    />
+  );
 
   return (
     <DropZone isEnabled={isExposed}>
-      <Screen
-        isScrollable={false}
-        header={
-          <GridHeader
-            isEditing={isEditing}
-            onStartEditing={startEditing}
-            onStopEditing={stopEditing}
-          />
-        }
-        footer={!layout.hasSidePanel && controls}
-      >
-        <Box flex={1} flexDirection="row">
-          <Box flex={1}>
-            <GridPager
-              isEditing={isEditing}
-              layout={layout}
-              onStartEditing={startEditing}
-            />
-          </Box>
-          {layout.hasSidePanel && <SidePanel>{controls}</SidePanel>}
-        </Box>
-      </Screen>
+      {layout.hasSidePanel ? (
+        <SidePanelScreen header={header} controls={controls}>
+          {pager}
+        </SidePanelScreen>
+      ) : (
+        <Screen isScrollable={false} header={header} footer={controls}>
+          {pager}
+        </Screen>
+      )}
       <ChooseItemsSheet />
     </DropZone>
   );

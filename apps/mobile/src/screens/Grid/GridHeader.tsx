@@ -66,6 +66,7 @@ export function GridHeader({
         {isEditing ? (
           <Button
             size="small"
+            paddingHorizontal="gutter"
             label={t('common.done')}
             onPress={onStopEditing}
           />

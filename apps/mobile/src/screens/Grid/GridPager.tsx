@@ -1,4 +1,10 @@
-import { useEffect, useEffectEvent, useRef, type ComponentRef } from 'react';
+import {
+  useDeferredValue,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  type ComponentRef,
+} from 'react';
 import { ScrollView, View, type NativeScrollEvent } from 'react-native';
 
 import {
@@ -27,6 +33,8 @@ export function GridPager(pageProps: GridPagerProps) {
   const grids = useGridStore((state) => state.grids);
   const activeGridId = useActiveGridId();
   const activeIndex = grids.findIndex(({ id }) => id === activeGridId);
+  // Neighbours mount after the active page has been drawn.
+  const settledIndex = useDeferredValue(activeIndex, Infinity);
   const selectGrid = useSettingsStore((state) => state.selectGrid);
   const invalidateDropLayout = useDragStore((state) => state.invalidateLayout);
   const heldItems = useInputStore((state) => state.items);
@@ -84,9 +92,9 @@ export function GridPager(pageProps: GridPagerProps) {
         <View
           key={id}
           aria-hidden={index !== activeIndex}
-          style={{ width: pageWidth }}
+          style={{ width: pageWidth, height: '100%' }}
         >
-          {Math.abs(index - activeIndex) <= 1 && (
+          {(index === activeIndex || Math.abs(index - settledIndex) <= 1) && (
             <DropZone isEnabled={index === activeIndex}>
               <GridPage
                 {...pageProps}

@@ -12,10 +12,9 @@ import { useInputStore } from '../../hooks/storeHooks';
 import type { InputItem } from '../../models/inputItem';
 import { ItemThumbnails } from './ItemThumbnails';
 
-function InputHint() {
+function InputHint({ isDragging }: { isDragging: boolean }) {
   const { t } = useTranslation();
   const dropHint = useDragStore((state) => state.hint);
-  const isDragging = useDragOrigin() !== null;
   return (
     <Text
       variant="detail"
@@ -39,6 +38,7 @@ interface InputBarProps {
 export function InputBar({ items, summary, onPress }: InputBarProps) {
   const { t } = useTranslation();
   const clearItems = useInputStore((state) => state.clearItems);
+  const isDragging = useDragOrigin() !== null;
   const gesture = useDragSource({
     activation: 'immediate',
     getPayload: () => ({ kind: 'items', origin: 'inputBar', items }),
@@ -66,6 +66,7 @@ export function InputBar({ items, summary, onPress }: InputBarProps) {
           gap="s"
           paddingStart="m"
           paddingVertical="m"
+          feedback={isDragging ? 'none' : 'opacity'}
           onPress={onPress}
         >
           <ItemThumbnails items={items} ringColor="accentSurface" />
@@ -73,7 +74,7 @@ export function InputBar({ items, summary, onPress }: InputBarProps) {
             <Text variant="bodyStrong" numberOfLines={1}>
               {summary}
             </Text>
-            <InputHint />
+            <InputHint isDragging={isDragging} />
           </Box>
         </PressableBox>
         <IconButton

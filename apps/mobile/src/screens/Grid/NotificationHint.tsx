@@ -20,7 +20,7 @@ export function NotificationHint() {
 
   return (
     <Banner
-      tone="neutral"
+      tone="warning"
       icon={BellOff}
       message={t('grid.notificationHint.message')}
       action={{

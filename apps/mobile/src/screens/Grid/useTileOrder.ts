@@ -19,6 +19,10 @@ export function useTileOrder(gridId: string, tiles: readonly Tile[]) {
   const drag = useDragStore(({ payload }) =>
     payload?.kind === 'tile' ? payload : null
   );
+  const isOverTarget = useDragStore(
+    ({ payload, hoveredTargetId }) =>
+      payload?.kind === 'tile' && hoveredTargetId !== null
+  );
   const [hover, setHover] = useState<{
     payload: DragPayload;
     toIndex: number;
@@ -45,7 +49,7 @@ export function useTileOrder(gridId: string, tiles: readonly Tile[]) {
   );
 
   const move =
-    drag && hover?.payload === drag
+    drag && isOverTarget && hover?.payload === drag
       ? { tileId: drag.tile.id, toIndex: hover.toIndex }
       : savingMove;
   const tileIds = tiles.map(({ id }) => id);

@@ -1,0 +1,159 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { createTestApp } from '@tiledrop/dev/testing/createTestApp';
+import { pressButton } from '@tiledrop/dev/testing/pressButton';
+import { renderApp } from '@tiledrop/dev/testing/renderApp';
+import { Dimensions } from 'react-native';
+import { createGestureController } from 'react-native-gesture-handler/jest-utils';
+
+import * as tileButtonModule from '../../components/TileButton';
+import * as tileActivityModule from './TileActivity';
+
+const portraitWindow = { width: 390, height: 844, scale: 2, fontScale: 1 };
+const link = { kind: 'url', url: 'https://example.org/a' };
+const note = { kind: 'text', text: 'Buy leeks' };
+
+async function renderGrid() {
+  const app = await createTestApp();
+  const zipTile = await app.addTile({ type: 'zip' });
+  await app.addTile({ type: 'imageHost' });
+  return { ...(await renderApp({ app })), zipTile };
+}
+
+function holdItems({ stores }, items) {
+  return act(() => stores.input.getState().addItems(items));
+}
+
+beforeEach(() => Dimensions.set({ window: portraitWindow }));
+afterEach(() => jest.restoreAllMocks());
+
+test('marks a tile that takes none of the held items', async () => {
+  const app = await renderGrid();
+
+  await holdItems(app, [link]);
+
+  expect(
+    screen.getByLabelText('Image link, doesn’t take these items')
+  ).toBeOnTheScreen();
+});
+
+test('stashes the held items on a tap on the shelf tile', async () => {
+  const app = await renderGrid();
+  await holdItems(app, [link, note]);
+
+  await pressButton('Shelf, Nothing stashed');
+
+  expect(await screen.findByLabelText('Shelf, 2 items')).toBeOnTheScreen();
+});
+
+test('removes one item from the input bar', async () => {
+  const app = await renderGrid();
+  await holdItems(app, [link, note]);
+
+  await pressButton('Ready to drop: 2 items');
+  await pressButton('Remove Buy leeks');
+
+  expect(app.stores.input.getState().items).toEqual([link]);
+});
+
+test('ends a drag when a rotation replaces its source', async () => {
+  const app = await renderGrid();
+  await holdItems(app, [link]);
+  const gesture = createGestureController('input-bar-drag');
+  await act(() => {
+    gesture.begin();
+    gesture.activate();
+  });
+  await screen.findByText('Drop on a tile');
+
+  await act(() =>
+    Dimensions.set({ window: { ...portraitWindow, width: 844, height: 390 } })
+  );
+
+  expect(
+    screen.queryByTestId('drag-preview', { includeHiddenElements: true })
+  ).toBeNull();
+});
+
+test('reorders a tile by a screen reader action', async () => {
+  const { stores } = await renderGrid();
+
+  await fireEvent(screen.getByLabelText('Zip'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'moveLater' },
+  });
+
+  await waitFor(() =>
+    expect(stores.tiles.getState().allTiles).toMatchObject([
+      { label: 'Image link' },
+      { label: 'Zip' },
+    ])
+  );
+});
+
+test('shows a check mark on the tile whose task succeeded', async () => {
+  const { files, runTask, zipTile } = await renderGrid();
+
+  await act(() => runTask(zipTile, [files.addFile({ name: 'a.pdf' })]));
+
+  expect(screen.getByTestId('tile-Zip')).toContainElement(
+    screen.getByTestId('tile-check-mark', { includeHiddenElements: true })
+  );
+});
+
+test('shows a failure in the strip until Task Status has been opened', async () => {
+  const { files, navigate, runTask, zipTile } = await renderGrid();
+  const file = files.addFile({ name: 'a.pdf' });
+  files.deleteExternally(file.uri);
+  await act(() => runTask(zipTile, [file]));
+  expect(screen.getByText('1 task failed')).toBeOnTheScreen();
+
+  await navigate('TaskStatus');
+
+  expect(
+    screen.queryByTestId('task-strip', { includeHiddenElements: true })
+  ).toBeNull();
+});
+
+test('renders only the indicator of the tile whose progress changes', async () => {
+  const renderButton = jest.spyOn(tileButtonModule, 'TileButton');
+  const renderActivity = jest.spyOn(tileActivityModule, 'TileActivity');
+  const { stores, zipTile } = await renderGrid();
+  renderButton.mockClear();
+  renderActivity.mockClear();
+
+  await act(() =>
+    stores.queue.setState({ progressByTileId: { [zipTile.id]: 0.5 } })
+  );
+
+  expect(renderActivity.mock.calls.map(([{ tile }]) => tile.label)).toEqual([
+    'Zip',
+  ]);
+  expect(renderButton).not.toHaveBeenCalled();
+});
+
+test('mounts as many tiles for 20 grids of 100 as for 2 grids of 50', async () => {
+  async function countMountedTiles(gridCount, tileCount) {
+    const app = await createTestApp();
+    const { grids, tiles } = app.stores;
+    const tile = await app.addTile({ type: 'zip' });
+    while (grids.getState().grids.length < gridCount)
+      await grids.getState().createGrid('Grid');
+    const tilesByGridId = Object.fromEntries(
+      grids.getState().grids.map(({ id }) => [
+        id,
+        Array.from({ length: tileCount }, (_, index) => ({
+          ...tile,
+          id: `${id}-${index}`,
+        })),
+      ])
+    );
+    tiles.setState({ tilesByGridId });
+    await renderApp({ app });
+    const { length } = screen.getAllByTestId('tile-Zip', {
+      includeHiddenElements: true,
+    });
+    await screen.unmount();
+    return length;
+  }
+
+  expect(await countMountedTiles(20, 100)).toBe(await countMountedTiles(2, 50));
+});
