@@ -72,6 +72,7 @@ test('keeps a link deletable when the server cannot be reached', async () => {
   expect(await history.getClearSummary()).toEqual({
     taskCount: 2,
     deletableCount: 1,
+    deletableTaskCount: 1,
   });
 });
 

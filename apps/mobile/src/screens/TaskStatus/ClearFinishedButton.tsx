@@ -5,26 +5,30 @@ import { useTranslation } from 'react-i18next';
 
 import { useRunExclusiveAction } from '../../hooks/useRunExclusiveAction';
 import { useStores } from '../../hooks/useRuntime';
+import type { ClearSummary } from '../../tasks/taskHistory';
 
 /** Clears the history, asking first if that would discard delete tokens. */
 export function ClearFinishedButton() {
   const { t } = useTranslation();
   const { history } = useStores();
   const [runAction, isClearing] = useRunExclusiveAction();
-  const [deletableCount, setDeletableCount] = useState(0);
-  const [keepDeletable, setKeepDeletable] = useState(true);
+  const [summary, setSummary] = useState<ClearSummary | null>(null);
+  const [isKeepChecked, setIsKeepChecked] = useState(true);
+  const hasOtherTasks =
+    summary !== null && summary.taskCount > summary.deletableTaskCount;
+  const keepDeletable = hasOtherTasks && isKeepChecked;
 
   async function requestClear() {
-    const summary = await history.getState().getClearSummary();
-    if (summary.deletableCount > 0) {
-      setDeletableCount(summary.deletableCount);
+    const loadedSummary = await history.getState().getClearSummary();
+    if (loadedSummary.deletableCount > 0) {
+      setSummary(loadedSummary);
     } else {
       await history.getState().clearEndedTasks({ keepDeletable: true });
     }
   }
 
   async function confirmClear() {
-    setDeletableCount(0);
+    setSummary(null);
     await history.getState().clearEndedTasks({ keepDeletable });
   }
 
@@ -37,23 +41,29 @@ export function ClearFinishedButton() {
         onPress={() => runAction(requestClear)}
       />
       <ConfirmSheet
-        isOpen={deletableCount > 0}
-        onClose={() => setDeletableCount(0)}
+        isOpen={summary !== null}
+        onClose={() => setSummary(null)}
         icon={ListX}
         title={t('tasks.clear.title')}
-        message={t('tasks.clear.message', { count: deletableCount })}
-        confirmLabel={t('tasks.clear.confirm')}
+        message={t('tasks.clear.message', {
+          count: summary?.deletableCount ?? 0,
+        })}
+        confirmLabel={t(
+          keepDeletable ? 'tasks.clear.clearOthers' : 'tasks.clear.clearAll'
+        )}
         cancelLabel={t('common.cancel')}
         isDestructive={!keepDeletable}
         onConfirm={() => runAction(confirmClear)}
       >
-        <CardList>
-          <CheckboxRow
-            title={t('tasks.clear.keepDeletable')}
-            isChecked={keepDeletable}
-            onChange={setKeepDeletable}
-          />
-        </CardList>
+        {hasOtherTasks && (
+          <CardList>
+            <CheckboxRow
+              title={t('tasks.clear.keepDeletable')}
+              isChecked={isKeepChecked}
+              onChange={setIsKeepChecked}
+            />
+          </CardList>
+        )}
       </ConfirmSheet>
     </>
   );

@@ -1,4 +1,5 @@
 import { IconButton } from '@tiledrop/ui';
+import Copy from 'lucide-react-native/icons/copy';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
@@ -13,10 +14,15 @@ import type { TaskSheet } from './taskSheet';
 
 interface EndedTaskActionsProps {
   task: Task;
+  onRetry: (taskId: string) => void;
   onOpenSheet: (sheet: TaskSheet) => void;
 }
 
-export function EndedTaskActions({ task, onOpenSheet }: EndedTaskActionsProps) {
+export function EndedTaskActions({
+  task,
+  onRetry,
+  onOpenSheet,
+}: EndedTaskActionsProps) {
   const { t } = useTranslation();
   const { history } = useStores();
   const [runAction] = useRunExclusiveAction();
@@ -30,25 +36,43 @@ export function EndedTaskActions({ task, onOpenSheet }: EndedTaskActionsProps) {
   const onlyLinkItem =
     linkCount === 1 ? previewItems.find(({ link }) => link) : undefined;
 
-  return (
-    <>
-      {canRetryTask(task) ? (
+  function renderMainAction() {
+    if (canRetryTask(task)) {
+      return (
         <IconButton
           icon={RotateCw}
           label={t('tasks.retry', { title })}
-          onPress={() => runAction(() => history.getState().retryTask(task.id))}
+          onPress={() => onRetry(task.id)}
         />
-      ) : (
-        onlyLinkItem && (
-          <IconButton
-            icon={QrCode}
-            label={t('tasks.links.showQrCode')}
-            onPress={() =>
-              onOpenSheet({ type: 'qrCode', task, item: onlyLinkItem })
-            }
-          />
-        )
-      )}
+      );
+    }
+    if (onlyLinkItem) {
+      return (
+        <IconButton
+          icon={QrCode}
+          label={t('tasks.links.showQrCode')}
+          onPress={() =>
+            onOpenSheet({ type: 'qrCode', task, item: onlyLinkItem })
+          }
+        />
+      );
+    }
+    return (
+      linkCount > 0 && (
+        <IconButton
+          icon={Copy}
+          label={t('tasks.links.copy.plain', { count: linkCount })}
+          onPress={() =>
+            runAction(() => history.getState().copyTaskLinks(task))
+          }
+        />
+      )
+    );
+  }
+
+  return (
+    <>
+      {renderMainAction()}
       {fileCount > 0 && (
         <IconButton
           icon={Share2}

@@ -1,4 +1,4 @@
-import { Text } from '@tiledrop/ui';
+import { Box, Text } from '@tiledrop/ui';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -15,12 +15,14 @@ import type { TaskSheet } from './taskSheet';
 
 interface EndedTaskCardProps {
   task: Task;
+  onRetry: (taskId: string) => void;
   onOpenSheet: (sheet: TaskSheet) => void;
   onShowItems: (taskId: string) => void;
 }
 
 export const EndedTaskCard = memo(function EndedTaskCard({
   task,
+  onRetry,
   onOpenSheet,
   onShowItems,
 }: EndedTaskCardProps) {
@@ -30,12 +32,19 @@ export const EndedTaskCard = memo(function EndedTaskCard({
   const previewItems = (result?.previewItems ?? []).filter(
     (item) => item.link || !failure || item.failure?.code !== failure.code
   );
+  const hasHiddenItems = itemCount > previewItems.length;
 
   return (
     <TaskCard
       task={task}
       status={<EndedTaskStatus task={task} />}
-      actions={<EndedTaskActions task={task} onOpenSheet={onOpenSheet} />}
+      actions={
+        <EndedTaskActions
+          task={task}
+          onRetry={onRetry}
+          onOpenSheet={onOpenSheet}
+        />
+      }
     >
       {previewItems.map((item) =>
         item.link ? (
@@ -55,18 +64,25 @@ export const EndedTaskCard = memo(function EndedTaskCard({
         )
       )}
       {failure && (
-        <>
-          <Text variant="detail" color="error">
-            {describeFailure(failure)}
-          </Text>
-          <RemedyButton task={task} onOpenSheet={onOpenSheet} />
-        </>
+        <Text variant="detail" color="error">
+          {describeFailure(failure)}
+        </Text>
       )}
-      {itemCount > Math.max(1, previewItems.length) && (
-        <TaskButton
-          label={t('tasks.showItems', { count: itemCount })}
-          onPress={() => onShowItems(task.id)}
-        />
+      {(failure || hasHiddenItems) && (
+        <Box flexDirection="row" flexWrap="wrap" gap="m">
+          <RemedyButton task={task} onOpenSheet={onOpenSheet} />
+          {hasHiddenItems && (
+            <TaskButton
+              label={t(
+                previewItems.length > 0
+                  ? 'tasks.showAllItems'
+                  : 'tasks.showItems',
+                { count: itemCount }
+              )}
+              onPress={() => onShowItems(task.id)}
+            />
+          )}
+        </Box>
       )}
     </TaskCard>
   );

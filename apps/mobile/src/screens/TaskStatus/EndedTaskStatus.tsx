@@ -4,15 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { describeItemCount } from '../../i18n/itemText';
 import type { Task } from '../../models/task';
 
-const timeFormat = new Intl.DateTimeFormat(undefined, {
-  hour: 'numeric',
-  minute: '2-digit',
-});
+const TIME_FORMAT = { hour: 'numeric', minute: '2-digit' } as const;
 
 /** Renders a line such as `2 items · Done, 1 skipped · 9:38`. */
 export function EndedTaskStatus({ task }: { task: Task }) {
   const { t } = useTranslation();
   const { succeededCount = 0, skippedCount = 0 } = task.result ?? {};
+  const endDate = new Date(task.endedAt ?? task.createdAt);
   const didSucceed = task.state === 'succeeded';
 
   return (
@@ -27,7 +25,7 @@ export function EndedTaskStatus({ task }: { task: Task }) {
         : succeededCount > 0 &&
           t('tasks.succeededCount', { count: succeededCount })}
       {' · '}
-      {timeFormat.format(task.endedAt ?? task.createdAt)}
+      {endDate.toLocaleTimeString(undefined, TIME_FORMAT)}
     </Text>
   );
 }

@@ -95,7 +95,9 @@ export function LinkMenuSheet({ sheet, onChange }: LinkMenuSheetProps) {
     <MenuSheet
       isOpen={sheet?.type === 'linkMenu'}
       onClose={() => onChange(null)}
-      title={sheet ? describeTaskTitle(sheet.task) : ''}
+      title={
+        sheet ? (sheet.item?.link?.title ?? describeTaskTitle(sheet.task)) : ''
+      }
       subtitle={
         sheet?.item?.link?.url ??
         t('tasks.links.count', { count: sheet?.task.result?.linkCount ?? 0 })

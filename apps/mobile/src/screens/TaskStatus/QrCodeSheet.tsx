@@ -1,8 +1,10 @@
-import { Box, Sheet, Text } from '@tiledrop/ui';
+import { Box, Notice, Sheet, Text } from '@tiledrop/ui';
 import { useTranslation } from 'react-i18next';
 import QRCode from 'react-native-qrcode-svg';
 
 const CODE_SIZE = 208;
+// The capacity of the largest QR code at error correction level L.
+const MAX_URL_LENGTH = 2953;
 
 interface QrCodeSheetProps {
   /** Null closes the sheet. */
@@ -19,7 +21,10 @@ export function QrCodeSheet({ url, onClose }: QrCodeSheetProps) {
       title={t('tasks.qrCode.title')}
       hasCloseButton
     >
-      {url !== null && (
+      {url !== null && url.length > MAX_URL_LENGTH && (
+        <Notice tone="warning" message={t('tasks.qrCode.tooLong')} />
+      )}
+      {url !== null && url.length <= MAX_URL_LENGTH && (
         <Box alignItems="center" gap="l" paddingVertical="s">
           {/* Scanners need a light margin around the code in dark mode too. */}
           <Box
@@ -32,7 +37,6 @@ export function QrCodeSheet({ url, onClose }: QrCodeSheetProps) {
             borderColor="divider"
             backgroundColor="onTile"
           >
-            {/* The lowest error correction fits the longest URL. */}
             <QRCode value={url} size={CODE_SIZE} ecl="L" />
           </Box>
           <Text variant="label" textAlign="center" maxWidth="100%" selectable>

@@ -12,7 +12,7 @@ import { ActiveTaskCard } from './ActiveTaskCard';
 import { EndedTaskCard } from './EndedTaskCard';
 import { buildTaskListRows, type TaskListRow } from './taskListRows';
 import type { TaskSheet } from './taskSheet';
-import { useCancelTask } from './useCancelTask';
+import { useQueueCommands } from './useQueueCommands';
 
 interface TaskListProps {
   onOpenSheet: (sheet: TaskSheet) => void;
@@ -24,7 +24,7 @@ export function TaskList(cardHandlers: TaskListProps) {
   const navigation = useAppNavigation();
   const contentStyle = useContentStyle();
   const runAction = useRunAction();
-  const cancelTask = useCancelTask();
+  const { cancelTask, retryTask } = useQueueCommands();
   const activeTaskIds = useQueueStore((state) => state.activeTaskIds);
   const endedTasks = useHistoryStore((state) => state.tasks);
   const isSearching = useHistoryStore(({ query }) => query !== '');
@@ -41,7 +41,13 @@ export function TaskList(cardHandlers: TaskListProps) {
       case 'active':
         return <ActiveTaskCard taskId={row.taskId} onCancel={cancelTask} />;
       case 'ended':
-        return <EndedTaskCard task={row.task} {...cardHandlers} />;
+        return (
+          <EndedTaskCard
+            task={row.task}
+            onRetry={retryTask}
+            {...cardHandlers}
+          />
+        );
     }
   }
 

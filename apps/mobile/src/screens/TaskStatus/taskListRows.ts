@@ -1,3 +1,4 @@
+import { isSameDay } from 'date-fns/isSameDay';
 import { isToday } from 'date-fns/isToday';
 import { isYesterday } from 'date-fns/isYesterday';
 
@@ -10,16 +11,14 @@ export type TaskListRow = { key: string } & (
   | { type: 'ended'; task: Task }
 );
 
-const dayFormat = new Intl.DateTimeFormat(undefined, {
-  day: 'numeric',
-  month: 'long',
-  year: 'numeric',
-});
-
-function describeDay(timestamp: number): string {
-  if (isToday(timestamp)) return i18n.t('tasks.sections.today');
-  if (isYesterday(timestamp)) return i18n.t('tasks.sections.yesterday');
-  return dayFormat.format(timestamp);
+function describeDay(date: Date): string {
+  if (isToday(date)) return i18n.t('tasks.sections.today');
+  if (isYesterday(date)) return i18n.t('tasks.sections.yesterday');
+  return date.toLocaleDateString(undefined, {
+    day: 'numeric',
+    month: 'long',
+    year: 'numeric',
+  });
 }
 
 /** Lists the active tasks, then the ended ones under a header for each day. */
@@ -28,29 +27,23 @@ export function buildTaskListRows(
   endedTasks: readonly Task[]
 ): TaskListRow[] {
   const rows: TaskListRow[] = [];
-  let sectionTitle: string | null = null;
-
-  function appendRow(title: string, row: TaskListRow) {
-    if (title !== sectionTitle) {
-      rows.push({ type: 'header', key: `header-${row.key}`, title });
-      sectionTitle = title;
-    }
-    rows.push(row);
+  if (activeTaskIds.length > 0) {
+    const title = i18n.t('tasks.sections.active');
+    rows.push({ type: 'header', key: 'active', title });
   }
-
   for (const taskId of activeTaskIds) {
-    appendRow(i18n.t('tasks.sections.active'), {
-      type: 'active',
-      key: `active-${taskId}`,
-      taskId,
-    });
+    rows.push({ type: 'active', key: `active-${taskId}`, taskId });
   }
+
+  let previousDate: Date | null = null;
   for (const task of endedTasks) {
-    appendRow(describeDay(task.endedAt ?? task.createdAt), {
-      type: 'ended',
-      key: `ended-${task.id}`,
-      task,
-    });
+    const date = new Date(task.endedAt ?? task.createdAt);
+    if (!previousDate || !isSameDay(date, previousDate)) {
+      const title = describeDay(date);
+      rows.push({ type: 'header', key: `day-${task.id}`, title });
+    }
+    rows.push({ type: 'ended', key: `ended-${task.id}`, task });
+    previousDate = date;
   }
   return rows;
 }

@@ -22,12 +22,19 @@ export function NameTemplateField({
   const [isExpanded, setIsExpanded] = useState(
     template !== DEFAULT_NAME_TEMPLATE
   );
-  const selection = useRef({ start: template.length, end: template.length });
+  // Dates and subdirectories usually go before the original name.
+  const selection = useRef({ start: 0, end: 0 });
+  // Controls the caret only after an insertion, so it never fights typing.
+  const [forcedCaret, setForcedCaret] = useState<{
+    start: number;
+    end: number;
+  }>();
 
   function insertText(text: string) {
     const { start, end } = selection.current;
     const caretIndex = start + text.length;
     selection.current = { start: caretIndex, end: caretIndex };
+    setForcedCaret(selection.current);
     onChange({
       ...step,
       nameTemplate: template.slice(0, start) + text + template.slice(end),
@@ -54,8 +61,10 @@ export function NameTemplateField({
         value={template}
         placeholder={DEFAULT_NAME_TEMPLATE}
         onChangeText={(nameTemplate) => onChange({ ...step, nameTemplate })}
+        selection={forcedCaret}
         onSelectionChange={({ nativeEvent }) => {
           selection.current = nativeEvent.selection;
+          setForcedCaret(undefined);
         }}
         hint={
           example ? t('editor.nameTemplate.example', { example }) : undefined

@@ -12,7 +12,13 @@ import { DiscardChangesSheet } from '../../components/DiscardChangesSheet';
 import { useStepReferences, useTileStatus } from '../../hooks/selectorHooks';
 import { useRunExclusiveAction } from '../../hooks/useRunExclusiveAction';
 import { useServices, useStores } from '../../hooks/useRuntime';
-import { MAX_LABEL_LENGTH, type Tile, type TileDraft } from '../../models/tile';
+import { i18n } from '../../i18n';
+import {
+  getActionType,
+  MAX_LABEL_LENGTH,
+  type Tile,
+  type TileDraft,
+} from '../../models/tile';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { ColorField } from './ColorField';
 import { DeleteTileButton } from './DeleteTileButton';
@@ -22,6 +28,18 @@ import { ShortcutRow } from './ShortcutRow';
 import { StepList } from './StepList';
 import { TilePreview } from './TilePreview';
 import { useSuggestedLabel } from './useSuggestedLabel';
+
+/** Names the tile's action or chain, which its label may not. */
+function describeSteps({ kind, steps }: TileDraft): string | undefined {
+  if (steps.length > 1) {
+    return steps
+      .map(({ type }) => i18n.t(`actions.types.${type}.label`))
+      .join(' › ');
+  }
+  return kind === 'action'
+    ? i18n.t(`actions.types.${getActionType({ steps })}.name`)
+    : undefined;
+}
 
 export function TileForm({ tile, isNew }: { tile: Tile; isNew: boolean }) {
   const { t } = useTranslation();
@@ -67,6 +85,7 @@ export function TileForm({ tile, isNew }: { tile: Tile; isNew: boolean }) {
       header={
         <ScreenHeader
           title={t(isNew ? 'editor.newTitle' : 'editor.title')}
+          subtitle={describeSteps(draft)}
           onBack={navigation.goBack}
           actions={
             <DeleteTileButton
@@ -99,7 +118,7 @@ export function TileForm({ tile, isNew }: { tile: Tile; isNew: boolean }) {
         characterLimit={MAX_LABEL_LENGTH}
         enterKeyHint="done"
       />
-      <ColorField control={control} />
+      <ColorField control={control} tile={tile} />
       <IconField control={control} />
       <StepList form={form} />
       {isLocked && (

@@ -8,9 +8,7 @@ import type { TileDraft } from '../../models/tile';
 export function TilePreview({ draft }: { draft: TileDraft }) {
   const { t } = useTranslation();
   const label = draft.label.trim();
-  const stepNames = draft.steps.map(({ type }) =>
-    t(`actions.types.${type}.label`)
-  );
+
   return (
     <Box accessible alignItems="center" gap="xs" testID="tile-preview">
       <TileIcon tile={draft} size={88} />
@@ -24,11 +22,6 @@ export function TilePreview({ draft }: { draft: TileDraft }) {
         </Text>
         {hasPaidStep(draft.steps) && <Tag label={t('common.pro')} />}
       </Box>
-      {stepNames.length > 1 && (
-        <Text variant="detail" textAlign="center">
-          {stepNames.join(' › ')}
-        </Text>
-      )}
     </Box>
   );
 }
