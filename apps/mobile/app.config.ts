@@ -44,6 +44,18 @@ const config: ExpoConfig = {
   },
   plugins: [
     'expo-background-task',
+    [
+      'expo-build-properties',
+      {
+        android: {
+          // react-native-nitro-image fills a bitmap with an API 26 method.
+          minSdkVersion: 26,
+          // Expo derives an error's `code` from a class name that R8 renames.
+          extraProguardRules:
+            '-keepnames class * extends expo.modules.kotlin.exception.CodedException',
+        },
+      },
+    ],
     'expo-iap',
     [
       'expo-image-picker',
@@ -85,7 +97,7 @@ const config: ExpoConfig = {
       'expo-splash-screen',
       {
         image: resolvePath('assets/splash-icon.png'),
-        imageWidth: 120,
+        imageWidth: 200,
         backgroundColor: '#FFFFFF',
         dark: {
           image: resolvePath('assets/splash-icon.png'),
@@ -97,7 +109,9 @@ const config: ExpoConfig = {
       'react-native-notify-kit',
       { android: { foregroundService: { types: ['dataSync'] } } },
     ],
+    resolvePath('plugins/withHardwareKeyboard.ts'),
     resolvePath('plugins/withoutHoistedDevClient.ts'),
+    resolvePath('plugins/withoutReplayedIntents.ts'),
     resolvePath('plugins/withoutUnusedCapabilities.ts'),
   ],
 };

@@ -1,5 +1,5 @@
 import { XML } from 'expo/config-plugins';
-import { existsSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { listSubclasses } from './localModule';
@@ -47,6 +47,9 @@ describe.each(PROJECT_PATHS)('%s', (projectPath) => {
     manifests = documents.map(({ manifest }) => manifest);
   });
 
+  const readText = (file) =>
+    readFileSync(project.resolvePath(`android/${file}`), 'utf8');
+
   function listComponents(tag) {
     return manifests.flatMap(
       (manifest) => manifest.application?.[0][tag] ?? []
@@ -86,6 +89,16 @@ describe.each(PROJECT_PATHS)('%s', (projectPath) => {
     );
   });
 
+  test('needs Android 8, which flattening an image requires', () => {
+    expect(readText('gradle.properties')).toContain('android.minSdkVersion=26');
+  });
+
+  test('keeps the class names behind error codes in a release build', () => {
+    expect(readText('app/proguard-rules.pro')).toContain(
+      '-keepnames class * extends expo.modules.kotlin.exception.CodedException'
+    );
+  });
+
   test('opts out of backup and of transfer to a new device', () => {
     expect(manifests[0].application[0].$).toMatchObject({
       'android:allowBackup': 'false',
@@ -121,6 +134,20 @@ describe.each(PROJECT_PATHS)('%s', (projectPath) => {
       'android:launchMode': 'singleTask',
       'android:screenOrientation': 'unspecified',
     });
+  });
+
+  test('keeps the main activity when a keyboard connects', () => {
+    const { $: attributes } = findComponent('activity', 'MainActivity');
+
+    expect(attributes['android:configChanges'].split('|')).toEqual(
+      expect.arrayContaining(['keyboard', 'keyboardHidden', 'navigation'])
+    );
+  });
+
+  test('discards a replayed intent before the libraries read it', () => {
+    expect(readText('app/src/main/java/app/tiledrop/MainActivity.kt')).toMatch(
+      /savedInstanceState != null.*makeMainActivity.*super\.onCreate/s
+    );
   });
 
   test('offers "Shorten link" to the selection menu and not to links', () => {
@@ -166,7 +193,7 @@ describe.each(PROJECT_PATHS)('%s', (projectPath) => {
       ({ $ }) => $['android:authorities']
     );
 
-    expect(authorities).toContain('${applicationId}.fileprovider');
+    expect(authorities).toContain('${applicationId}.FileSystemFileProvider');
     expect(authorities).toEqual([...new Set(authorities)]);
   });
 
