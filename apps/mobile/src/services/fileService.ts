@@ -14,6 +14,7 @@ export interface FileReader {
 
 export interface FileWriter {
   writeChunk(bytes: Uint8Array): Promise<void>;
+  /** Flushes a file outside the cache to storage, so its source can go. */
   close(): Promise<void>;
 }
 

@@ -4,7 +4,11 @@ import { fileAccess } from '../../../modules/tiledrop-system/fileAccess';
 import { fileService } from './fileService';
 
 jest.mock('../../../modules/tiledrop-system/fileAccess', () => ({
-  fileAccess: { listLocalDirectory: jest.fn(), deleteLocalEntry: jest.fn() },
+  fileAccess: {
+    listLocalDirectory: jest.fn(),
+    deleteLocalEntry: jest.fn(),
+    syncFile: jest.fn(),
+  },
 }));
 
 const shelfUri = fileService.getStorageUri('documents', ['shelf']);
@@ -75,21 +79,43 @@ test('keeps an existing file when its name is created again', async () => {
   expect(await file.text()).toBe('kept');
 });
 
-test('refuses to hand out an existing empty file', async () => {
+test('numbers the name of an empty file that another task has created', async () => {
   await fileService.createFile(shelfUri, 'a.txt', 'text/plain');
 
-  await expect(
-    fileService.createFile(shelfUri, 'a.txt', 'text/plain')
-  ).rejects.toThrow('already exists');
+  const entry = await fileService.createFile(shelfUri, 'a.txt', 'text/plain');
+
+  expect(entry).toMatchObject({
+    name: 'a (2).txt',
+    uri: `${shelfUri}/a%20(2).txt`,
+  });
 });
 
-test('refuses to create a file over a directory', async () => {
-  await fileService.createDirectory(shelfUri, 'Receipts');
+test('numbers a file name that belongs to a directory', async () => {
+  await fileService.createDirectory(shelfUri, 'Tax');
 
-  await expect(
-    fileService.createFile(shelfUri, 'Receipts', 'text/plain')
-  ).rejects.toThrow('belongs to a directory');
+  const entry = await fileService.createFile(shelfUri, 'Tax', 'text/plain');
+
+  expect(entry.name).toBe('Tax (2)');
 });
+
+test.each([
+  [shelfUri, [['file:///mock/document/shelf/a.txt']]],
+  ['storage://cache', []],
+])(
+  'closes a file in %s with the flushes %j',
+  async (directoryUri, expectedCalls) => {
+    const { uri } = await fileService.createFile(
+      directoryUri,
+      'a.txt',
+      'text/plain'
+    );
+    const writer = await fileService.openWriter(uri);
+
+    await writer.close();
+
+    expect(fileAccess.syncFile.mock.calls).toEqual(expectedCalls);
+  }
+);
 
 test('notices a file creation that fails silently', async () => {
   jest.spyOn(File.prototype, 'create').mockReturnValue();

@@ -10,6 +10,7 @@ import type { DirectoryEntry, FileReader } from '../../services/fileService';
 import { ServiceError } from '../../services/serviceError';
 import {
   addDisplayPath,
+  DIRECTORY_MIME_TYPE,
   getDocumentDisplayPath,
   parseStoragePath,
   removeDisplayPath,
@@ -18,7 +19,6 @@ import {
 } from './documentUris';
 import type { FileBackend } from './fileBackend';
 
-const DIRECTORY_MIME_TYPE = 'vnd.android.document/directory';
 const CHUNK_BYTE_COUNT = 1024 * 1024;
 
 // Past its limit Android drops the oldest grants, which are those of
@@ -145,7 +145,10 @@ export const documentBackend: FileBackend = {
       .catch(() => streams.openOutput(uri, 'w'));
     return {
       writeChunk: (bytes) => streams.writeBytes(streamId, bytes),
-      close: () => streams.closeStream(streamId),
+      async close() {
+        await streams.closeStream(streamId);
+        await fileAccess.syncFile(uri);
+      },
     };
   },
 

@@ -6,6 +6,8 @@ const DOCUMENT_PATTERN =
   /^(content:\/\/[^/]+(?:\/tree\/[^/]+)?)\/document\/([^/#]+)/;
 const EXTERNAL_STORAGE_URI = 'content://com.android.externalstorage.documents/';
 
+export const DIRECTORY_MIME_TYPE = 'vnd.android.document/directory';
+
 export interface StoragePath {
   volume: string;
   pathSegments: string[];

@@ -9,6 +9,7 @@ jest.mock('../../../modules/tiledrop-system/fileAccess', () => ({
     createDocument: jest.fn(),
     deleteDocument: jest.fn(),
     findStorageDocument: jest.fn(),
+    syncFile: jest.fn(),
     takeGrant: jest.fn(),
   },
 }));
@@ -146,6 +147,14 @@ test('reports a full disk during a write', async () => {
   await expect(writer.writeChunk(Uint8Array.of(1))).rejects.toMatchObject({
     code: 'storageFull',
   });
+});
+
+test('flushes a written document, because a move then deletes its source', async () => {
+  const writer = await fileService.openWriter(FILE_URI);
+
+  await writer.close();
+
+  expect(fileAccess.syncFile).toHaveBeenCalledWith(FILE_URI);
 });
 
 test('ignores the deletion of a missing document', async () => {

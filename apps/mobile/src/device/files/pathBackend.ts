@@ -2,6 +2,7 @@ import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 
 import { fileAccess } from '../../../modules/tiledrop-system/fileAccess';
+import { numberFileName } from '../../models/fileName';
 import { ServiceError } from '../../services/serviceError';
 import {
   closeBookmark,
@@ -19,6 +20,7 @@ import {
   appendPathSegment,
   decodePath,
   getStorageUri,
+  isTemporaryUri,
   isWithinDirectory,
   normalizeFileUri,
 } from './storageUris';
@@ -35,6 +37,21 @@ async function locateDirectory(uri: string): Promise<string | null> {
     ? await openBookmark(uri).catch(() => null)
     : getPlatformUri(uri);
   return fileUri && new Directory(fileUri).exists ? fileUri : null;
+}
+
+/**
+ * Numbers a taken name, as Android's providers do. A caller's reservation
+ * cannot see a task that writes to the directory through another bookmark.
+ */
+function findFreeName(parentUri: string, preferredName: string): string {
+  for (let copyNumber = 1; ; copyNumber += 1) {
+    const name = numberFileName(preferredName, copyNumber);
+    const fileUri = appendPathSegment(parentUri, name);
+    // On iOS, creating a file deletes a directory of that name.
+    if (!new File(fileUri).exists && !new Directory(fileUri).exists) {
+      return name;
+    }
+  }
 }
 
 /** Accesses app storage and the entries behind iOS bookmarks. */
@@ -56,19 +73,11 @@ export const pathBackend: FileBackend = {
     });
   },
 
-  async createFile(directoryUri, name) {
-    const uri = appendPathSegment(directoryUri, name);
-    const fileUri = await resolvePlatformUri(uri);
-    // On iOS, `create` would delete a directory of that name with its contents.
-    if (new Directory(fileUri).exists) {
-      throw new Error(`name "${name}" belongs to a directory`);
-    }
-    const file = new File(fileUri);
-    // Callers recognise a taken name by the file's contents. For an existing
-    // empty file, which they would overwrite, `create` throws.
-    if (file.size === 0) {
-      file.create();
-    }
+  async createFile(directoryUri, preferredName) {
+    const parentUri = await resolvePlatformUri(directoryUri);
+    const name = findFreeName(parentUri, preferredName);
+    const file = new File(appendPathSegment(parentUri, name));
+    file.create();
     // On iOS, `create` ignores a failure of FileManager.createFile.
     if (!file.exists) {
       throw new ServiceError(
@@ -78,6 +87,7 @@ export const pathBackend: FileBackend = {
         `file "${name}" was not created`
       );
     }
+    const uri = appendPathSegment(directoryUri, name);
     return { uri, name, isDirectory: false };
   },
 
@@ -98,12 +108,16 @@ export const pathBackend: FileBackend = {
   },
 
   async openWriter(uri) {
-    const handle = new File(await resolvePlatformUri(uri)).open(
-      FileMode.Truncate
-    );
+    const fileUri = await resolvePlatformUri(uri);
+    const handle = new File(fileUri).open(FileMode.Truncate);
     return {
       writeChunk: (bytes) => handle.writeBytes(bytes),
-      close: async () => handle.close(),
+      async close() {
+        handle.close();
+        if (!isTemporaryUri(uri)) {
+          await fileAccess.syncFile(fileUri);
+        }
+      },
     };
   },
 
