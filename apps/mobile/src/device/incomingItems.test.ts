@@ -3,8 +3,13 @@ import { Platform } from 'react-native';
 
 import { createIncomingItems } from './incomingItems';
 
+const mockGetMetadata = jest.fn();
+
 jest.mock('../../modules/tiledrop-system/contentStreams', () => ({
-  getContentStreams: () => ({ getLength: async () => 0 }),
+  getContentStreams: () => ({
+    getLength: async () => 0,
+    getMetadata: mockGetMetadata,
+  }),
 }));
 jest.mock('../../modules/tiledrop-system/fileAccess', () => ({}));
 jest.mock('expo-application', () => ({ applicationId: 'app.tiledrop' }));
@@ -20,6 +25,24 @@ beforeAll(() => {
   new File(DATABASE_URI).create({ intermediates: true });
   new File(DROPPED_COPY_URI).create({ intermediates: true });
 });
+
+beforeEach(() => {
+  mockGetMetadata.mockRejectedValue(new Error('Query is not supported'));
+});
+
+if (Platform.OS === 'android') {
+  test("takes a dropped file's name and type from its provider", async () => {
+    const metadata = { name: 'IMG_1.jpg', mimeType: 'image/jpeg' };
+    mockGetMetadata.mockResolvedValue(metadata);
+
+    const { items } = await createIncomingItems(
+      [{ uri: 'content://media/external/images/media/17' }],
+      []
+    );
+
+    expect(items).toMatchObject([metadata]);
+  });
+}
 
 test('completes a file that comes with only a URI', async () => {
   const { items } = await createIncomingItems([{ uri: foreignUri }], []);

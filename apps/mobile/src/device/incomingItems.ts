@@ -1,10 +1,12 @@
 import { applicationId } from 'expo-application';
 import { Platform } from 'react-native';
 
+import { getContentStreams } from '../../modules/tiledrop-system/contentStreams';
 import { createTextItem, type FileItem } from '../models/inputItem';
 import { ServiceError } from '../services/serviceError';
 import type { IncomingItems } from '../services/shareService';
 import { createFileItem } from './files/createFileItem';
+import { isContentUri } from './files/documentUris';
 import { fileService } from './files/fileService';
 import { convertToStorageUri, isTemporaryUri } from './files/storageUris';
 
@@ -52,6 +54,19 @@ function selectIosUri({ uri }: IncomingFile): string | null {
     : null;
 }
 
+/** Asks the provider, because an Android drop carries only the URI. */
+async function findMetadata(
+  file: IncomingFile
+): Promise<Pick<IncomingFile, 'name' | 'mimeType'>> {
+  if (file.name || !isContentUri(file.uri)) {
+    return file;
+  }
+  // A provider may serve the bytes and still refuse a query.
+  return getContentStreams()
+    .getMetadata(file.uri)
+    .catch(() => file);
+}
+
 async function acceptFile(file: IncomingFile): Promise<FileItem> {
   const uri =
     Platform.OS === 'android'
@@ -63,10 +78,8 @@ async function acceptFile(file: IncomingFile): Promise<FileItem> {
       `uri "${file.uri}" does not come from another app`
     );
   }
-  return createFileItem(
-    { uri, name: file.name, mimeType: file.mimeType },
-    'temporaryCopy'
-  );
+  const { name, mimeType } = await findMetadata(file);
+  return createFileItem({ uri, name, mimeType }, 'temporaryCopy');
 }
 
 /** Turns what another app shared or dropped into items. Never rejects. */
