@@ -144,8 +144,8 @@ test('saves a PNG as JPEG on a white 32-bit background', async () => {
   );
 });
 
-test('encodes a JPEG source in one pass', async () => {
-  await sourceFile.write(Uint8Array.of(0xff, 0xd8));
+test('encodes an opaque source, such as a HEIC photo, in one pass', async () => {
+  imageHeader.readHeader.mockResolvedValue({ isOpaque: true });
 
   const uri = await imageService.encodeImage(SOURCE_URI, JPEG_OPTIONS);
 

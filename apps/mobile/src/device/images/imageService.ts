@@ -18,7 +18,7 @@ import { fileService } from '../files/fileService';
 import { resolvePlatformUri } from '../files/platformUris';
 import { convertToPremultiplied, convertToRgba } from './pixelConversion';
 import { prepareOutputUri } from './prepareOutputUri';
-import { readUprightSize, saveUprightCopy } from './uprightImage';
+import { readHeader, readUprightSize, saveUprightCopy } from './uprightImage';
 
 const WHITE = { r: 1, g: 1, b: 1, a: 1 };
 const SAVE_FORMATS = {
@@ -98,12 +98,6 @@ async function saveFlattenedJpeg(
   return consumeBitmap(flattened, () => saveBitmap(flattened, 'jpg', quality));
 }
 
-async function hasJpegSignature(uri: string): Promise<boolean> {
-  const reader = await fileService.openReader(uri);
-  const bytes = await reader.readChunk(2).finally(() => reader.close());
-  return bytes[0] === 0xff && bytes[1] === 0xd8;
-}
-
 async function encodeImage(
   uri: string,
   { format, quality, size }: EncodeOptions
@@ -119,8 +113,8 @@ async function encodeImage(
       saveBitmap(bitmap, 'heic', quality)
     );
   }
-  // A JPEG source has no alpha to flatten.
-  if (format === 'jpeg' && !(await hasJpegSignature(uri))) {
+  // Flattening costs a full-size PNG and three bitmaps, so photos skip it.
+  if (format === 'jpeg' && !(await readHeader(uri)).isOpaque) {
     return processUprightBitmap(uri, size, (bitmap) =>
       saveFlattenedJpeg(bitmap, quality)
     );

@@ -27,12 +27,16 @@ async function createDecodingError(
   );
 }
 
-export async function readUprightSize(uri: string): Promise<Size> {
+export async function readHeader(uri: string) {
   const header = await imageHeader.readHeader(await resolveReadableUri(uri));
   if (!header) {
     throw await createDecodingError(uri);
   }
-  const { width, height, orientation } = header;
+  return header;
+}
+
+export async function readUprightSize(uri: string): Promise<Size> {
+  const { width, height, orientation } = await readHeader(uri);
   return orientation >= FIRST_TRANSPOSED_ORIENTATION
     ? { width: height, height: width }
     : { width, height };
