@@ -15,8 +15,10 @@ jest.mock('../../modules/tiledrop-system/fileAccess', () => ({
   fileAccess: { openBookmark: jest.fn(), queryDocuments: jest.fn() },
 }));
 jest.mock('@react-native-documents/picker', () => ({
-  errorCodes: { OPERATION_CANCELED: 'OPERATION_CANCELED' },
-  isErrorWithCode: (error) => 'code' in error,
+  errorCodes: {
+    OPERATION_CANCELED: 'OPERATION_CANCELED',
+    IN_PROGRESS: 'ASYNC_OP_IN_PROGRESS',
+  },
   pick: jest.fn(),
   pickDirectory: jest.fn(),
   releaseSecureAccess: jest.fn(),

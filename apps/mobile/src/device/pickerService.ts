@@ -1,6 +1,5 @@
 import {
   errorCodes,
-  isErrorWithCode,
   pick,
   pickDirectory,
   releaseSecureAccess,
@@ -23,16 +22,17 @@ import { findDocument } from './files/documentBackend';
 import { addDisplayPath, createRootDocumentUri } from './files/documentUris';
 import { fileService } from './files/fileService';
 import { convertToStorageUri } from './files/storageUris';
+import { getErrorCode } from './getErrorCode';
 
 // IN_PROGRESS answers a second tap while the first one opens the picker.
-const CANCELLATION_CODES: string[] = [
+const CANCELLATION_CODES: unknown[] = [
   errorCodes.OPERATION_CANCELED,
   errorCodes.IN_PROGRESS,
   'ERR_PICKER_CANCELLED',
 ];
 
 function ignoreCancellation(error: unknown): null {
-  if (isErrorWithCode(error) && CANCELLATION_CODES.includes(error.code)) {
+  if (CANCELLATION_CODES.includes(getErrorCode(error))) {
     return null;
   }
   throw error;

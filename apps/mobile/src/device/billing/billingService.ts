@@ -17,6 +17,7 @@ import type {
   PurchaseOutcome,
 } from '../../services/billingService';
 import { ServiceError } from '../../services/serviceError';
+import { getErrorCode } from '../getErrorCode';
 import { appStore } from './appStore';
 import { playStore } from './playStore';
 import { PRODUCT_ID } from './store';
@@ -41,10 +42,7 @@ async function purchaseSubscription(): Promise<PurchaseOutcome> {
     }
     return purchase.purchaseState === 'purchased' ? 'purchased' : 'pending';
   } catch (error) {
-    const outcome =
-      error instanceof Error &&
-      'code' in error &&
-      OUTCOMES_BY_ERROR_CODE.get(error.code);
+    const outcome = OUTCOMES_BY_ERROR_CODE.get(getErrorCode(error));
     if (!outcome) {
       throw error;
     }

@@ -1,12 +1,19 @@
 import { applicationId } from 'expo-application';
-import { getApplicationIconAsync, openApplication } from 'expo-intent-launcher';
+import {
+  getApplicationIconAsync,
+  openApplication,
+  startActivityAsync,
+} from 'expo-intent-launcher';
 
 import { getAppsModule } from '../../../modules/tiledrop-system/apps';
 import { ServiceError } from '../../services/serviceError';
+import { DIRECTORY_MIME_TYPE } from '../files/documentUris';
 import { resolvePlatformUri } from '../files/platformUris';
 import { convertToSharedUri } from '../files/sharedUris';
 import { openShareSheet } from '../sharing/openShareSheet';
 import { openUrl, type PlatformLauncher } from './platformLauncher';
+
+const FLAG_ACTIVITY_NEW_TASK = 0x10000000;
 
 function isUrl(appPackage: string): boolean {
   return appPackage.includes(':');
@@ -83,11 +90,17 @@ export const androidLauncher: PlatformLauncher = {
   },
 
   async openDirectory(directoryUri) {
-    const documentUri = await resolvePlatformUri(directoryUri);
-    if (!(await getAppsModule().viewDirectory(documentUri))) {
+    try {
+      await startActivityAsync('android.intent.action.VIEW', {
+        data: await resolvePlatformUri(directoryUri),
+        type: DIRECTORY_MIME_TYPE,
+        flags: FLAG_ACTIVITY_NEW_TASK,
+      });
+    } catch (cause) {
       throw new ServiceError(
         'appNotFound',
-        `no app opens directoryUri "${directoryUri}"`
+        `no app opens directoryUri "${directoryUri}"`,
+        { cause }
       );
     }
   },

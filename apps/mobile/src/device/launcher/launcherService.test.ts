@@ -1,5 +1,8 @@
-import { viewDocument } from '@react-native-documents/viewer';
-import { getApplicationIconAsync, openApplication } from 'expo-intent-launcher';
+import {
+  getApplicationIconAsync,
+  openApplication,
+  startActivityAsync,
+} from 'expo-intent-launcher';
 import { Linking, Platform } from 'react-native';
 
 import { openShareSheet } from '../sharing/openShareSheet';
@@ -9,8 +12,8 @@ const mockApps = {
   listApps: jest.fn(),
   isAppInstalled: jest.fn(),
   sendToApp: jest.fn(),
-  viewDirectory: jest.fn(),
 };
+const mockPreview = jest.fn();
 
 jest.mock('../../../modules/tiledrop-system/apps', () => ({
   getAppsModule: () => mockApps,
@@ -19,21 +22,19 @@ jest.mock('../files/platformUris', () => {
   const resolveUri = async (uri) => uri.replace('storage://', 'file:///');
   return { resolvePlatformUri: resolveUri, resolveReadableUri: resolveUri };
 });
+jest.mock('../files/storageUris', () => ({}));
 jest.mock('../sharing/openShareSheet', () => ({ openShareSheet: jest.fn() }));
-jest.mock('@react-native-documents/viewer', () => ({
-  errorCodes: { UNABLE_TO_OPEN_FILE_TYPE: 'UNABLE_TO_OPEN_FILE_TYPE' },
-  isErrorWithCode: (error) => 'code' in error,
-  viewDocument: jest.fn(),
-}));
 jest.mock('expo-application', () => ({ applicationId: 'app.tiledrop' }));
 jest.mock('expo-file-system', () => ({
   File: function File(uri) {
     this.contentUri = uri.replace('file://', 'content://app.tiledrop.files');
+    this.preview = (options) => mockPreview(uri, options);
   },
 }));
 jest.mock('expo-intent-launcher', () => ({
   getApplicationIconAsync: jest.fn(),
   openApplication: jest.fn(),
+  startActivityAsync: jest.fn(),
 }));
 
 const appNotFound = { code: 'appNotFound' };
@@ -84,19 +85,26 @@ test('previews a file under its display name', async () => {
     mimeType: 'application/pdf',
   });
 
-  expect(viewDocument).toHaveBeenCalledWith({
-    uri: 'file:///documents/1',
-    headerTitle: 'a.pdf',
+  expect(mockPreview).toHaveBeenCalledWith('file:///documents/1', {
+    title: 'a.pdf',
     mimeType: 'application/pdf',
   });
 });
 
 test('reports a file type that no app previews', async () => {
-  viewDocument.mockRejectedValue({ code: 'UNABLE_TO_OPEN_FILE_TYPE' });
+  mockPreview.mockRejectedValue({ code: 'ERR_FILE_PREVIEW_UNSUPPORTED' });
 
   await expect(
     launcher.previewFile({ uri: 'storage://documents/1' })
   ).rejects.toMatchObject(appNotFound);
+});
+
+test('reports previewing a missing file', async () => {
+  mockPreview.mockRejectedValue(new Error('File does not exist'));
+
+  await expect(
+    launcher.previewFile({ uri: 'storage://documents/1' })
+  ).rejects.toMatchObject({ code: 'fileNotFound' });
 });
 
 describe('on Android', () => {
@@ -180,8 +188,21 @@ describe('on Android', () => {
     expect(openShareSheet).toHaveBeenCalledWith(createPayload('image/png'));
   });
 
+  test("opens a directory in the file manager's own task", async () => {
+    await launcher.openDirectory('content://docs/tree/1/document/1');
+
+    expect(startActivityAsync).toHaveBeenCalledWith(
+      'android.intent.action.VIEW',
+      {
+        data: 'content://docs/tree/1/document/1',
+        type: 'vnd.android.document/directory',
+        flags: 0x10000000,
+      }
+    );
+  });
+
   test('reports that no file manager opens a directory', async () => {
-    mockApps.viewDirectory.mockResolvedValue(false);
+    startActivityAsync.mockRejectedValue(new Error('No Activity found'));
 
     await expect(
       launcher.openDirectory('content://docs/tree/1/document/1')

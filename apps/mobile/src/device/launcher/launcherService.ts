@@ -1,30 +1,22 @@
-import {
-  errorCodes,
-  isErrorWithCode,
-  viewDocument,
-} from '@react-native-documents/viewer';
+import { File } from 'expo-file-system';
 import { Linking, Platform } from 'react-native';
 
 import type { FileItem } from '../../models/inputItem';
 import type { LauncherService } from '../../services/launcherService';
 import { ServiceError } from '../../services/serviceError';
+import { translateFileErrors } from '../files/fileErrors';
 import { resolveReadableUri } from '../files/platformUris';
+import { getErrorCode } from '../getErrorCode';
 import { androidLauncher } from './androidLauncher';
 import { iosLauncher } from './iosLauncher';
 import { openUrl } from './platformLauncher';
 
 async function previewFile({ uri, name, mimeType }: FileItem): Promise<void> {
   try {
-    await viewDocument({
-      uri: await resolveReadableUri(uri),
-      mimeType,
-      headerTitle: name,
-    });
+    const file = new File(await resolveReadableUri(uri));
+    await file.preview({ title: name, mimeType });
   } catch (cause) {
-    if (
-      isErrorWithCode(cause) &&
-      cause.code === errorCodes.UNABLE_TO_OPEN_FILE_TYPE
-    ) {
+    if (getErrorCode(cause) === 'ERR_FILE_PREVIEW_UNSUPPORTED') {
       throw new ServiceError(
         'appNotFound',
         `no app opens mimeType "${mimeType}"`,
@@ -39,7 +31,7 @@ export function createLauncherService(): LauncherService {
   return {
     ...(Platform.OS === 'android' ? androidLauncher : iosLauncher),
     openUrl,
-    previewFile,
+    previewFile: (file) => translateFileErrors(() => previewFile(file)),
     openSystemSettings: () => Linking.openSettings(),
   };
 }
