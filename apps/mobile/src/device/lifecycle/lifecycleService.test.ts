@@ -7,6 +7,7 @@ import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { defineTask } from 'expo-task-manager';
 import { AppState } from 'react-native';
 
+import { showSystemDialog } from './appState';
 import { createLifecycleService } from './lifecycleService';
 
 jest.mock('expo-background-task', () => ({
@@ -38,7 +39,6 @@ function runBackgroundWork(work) {
 
 beforeEach(() => {
   jest.clearAllMocks();
-  jest.clearAllTimers();
   setAppState('active');
   lifecycle = createLifecycleService();
 });
@@ -57,6 +57,25 @@ test('ignores the inactive state between foreground changes', () => {
   );
 
   expect(listener.mock.calls).toEqual([[false], [true]]);
+});
+
+test('stays in the foreground under a system dialog', async () => {
+  const listener = jest.fn();
+  lifecycle.onForegroundChange(listener);
+
+  await showSystemDialog(async () =>
+    ['background', 'active'].forEach(setAppState)
+  );
+
+  expect(listener).not.toHaveBeenCalled();
+});
+
+test('notices the background again after a system dialog', async () => {
+  await showSystemDialog(jest.fn());
+
+  setAppState('background');
+
+  expect(lifecycle.isForeground()).toBe(false);
 });
 
 test('asks for the shortest interval, because the default is a day', async () => {
@@ -95,10 +114,23 @@ test('reports failed work to the system', async () => {
   expect(await runBackgroundWork(work)).toBe(BackgroundTaskResult.Failed);
 });
 
-test('unregisters running work only after it has reported its result', async () => {
-  await runBackgroundWork(() => lifecycle.setBackgroundWorkScheduled(false));
-  expect(unregisterTaskAsync).not.toHaveBeenCalled();
+test('stays registered while its work runs', async () => {
+  let unregisterCount;
 
-  await jest.runAllTimersAsync();
-  expect(unregisterTaskAsync).toHaveBeenCalledWith('run-queued-tasks');
+  await runBackgroundWork(async () => {
+    await lifecycle.setBackgroundWorkScheduled(false);
+    unregisterCount = unregisterTaskAsync.mock.calls.length;
+  });
+
+  expect(unregisterCount).toBe(0);
+});
+
+test('unregisters after its last work, although timers have stopped', async () => {
+  const unregistration = new Promise((resolve) =>
+    unregisterTaskAsync.mockImplementationOnce(resolve)
+  );
+
+  await runBackgroundWork(() => lifecycle.setBackgroundWorkScheduled(false));
+
+  expect(await unregistration).toBe('run-queued-tasks');
 });

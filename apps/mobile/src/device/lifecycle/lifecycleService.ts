@@ -47,11 +47,10 @@ export function createLifecycleService(): LifecycleService {
           console.error(error);
           return BackgroundTaskResult.Failed;
         } finally {
-          // The timer fires after the library has reported the result.
-          setTimeout(() => {
-            isWorkRunning = false;
-            runInOrder(applySchedule).catch(console.error);
-          }, 0);
+          isWorkRunning = false;
+          // Unregistering begins with a native query, so it follows the result.
+          // A timer would not do: Android stops timers when the work ends.
+          runInOrder(applySchedule).catch(console.error);
         }
       });
     },

@@ -14,6 +14,7 @@ import type {
   NotificationContent,
   NotificationService,
 } from '../../services/notificationService';
+import { showSystemDialog } from '../lifecycle/appState';
 import { CANCEL_ACTION_ID, createForegroundService } from './foregroundService';
 import { createLiveActivity } from './liveActivity';
 import { onNotifyKitEvent } from './notifyKitEvents';
@@ -59,9 +60,9 @@ export function createNotificationService(): NotificationService {
     },
 
     async requestPermission() {
-      const { granted } = await requestPermissionsAsync({
-        ios: { allowAlert: true },
-      });
+      const { granted } = await showSystemDialog(() =>
+        requestPermissionsAsync({ ios: { allowAlert: true } })
+      );
       hasRequestedPermission = true;
       return granted ? 'granted' : 'denied';
     },
