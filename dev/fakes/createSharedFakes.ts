@@ -1,3 +1,4 @@
+import type { Appearance } from '@tiledrop/mobile/src/models/settings';
 import type { HapticEffect } from '@tiledrop/mobile/src/services/services';
 
 import { observeField } from './deviceState';
@@ -24,7 +25,7 @@ import {
 import { createFakeFileService } from './files/fakeFileService';
 
 /** Holds the work that Node and a browser each do in their own way. */
-interface HostAdapters {
+export interface HostAdapters {
   imageCodec: ImageCodec;
   sendUpload: UploadTransport;
   presentShareSheet: ShareSheetPresenter;
@@ -42,6 +43,7 @@ export function createSharedFakes(context: FakeContext, host: HostAdapters) {
     platform: device.getState().platform,
     appVersion: '1.0.0',
     generateUuid,
+    setAppearance: (appearance: Appearance) => device.setState({ appearance }),
     playHaptic: (effect: HapticEffect) =>
       device.setState(({ haptics }) => ({ haptics: [...haptics, effect] })),
 

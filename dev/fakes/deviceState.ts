@@ -1,4 +1,5 @@
 import type { StoreEntitlement } from '@tiledrop/mobile/src/models/entitlement';
+import type { Appearance } from '@tiledrop/mobile/src/models/settings';
 import type { PurchaseOutcome } from '@tiledrop/mobile/src/services/billingService';
 import type { LauncherShortcut } from '@tiledrop/mobile/src/services/entryPointService';
 import type { Subscribe } from '@tiledrop/mobile/src/services/events';
@@ -67,6 +68,7 @@ interface ProcessState {
   sentShares: SentShare[];
   launches: Launch[];
   haptics: HapticEffect[];
+  appearance: Appearance;
 }
 
 export type DeviceState = PersistentState & ProcessState;
@@ -101,6 +103,7 @@ const INITIAL_PROCESS_STATE: ProcessState = {
   sentShares: [],
   launches: [],
   haptics: [],
+  appearance: 'system',
 };
 
 export function createDeviceStore(state: Partial<DeviceState>): DeviceStore {

@@ -4,6 +4,7 @@ import { getApiUrl } from '../apiAddress';
 import { Gallery } from '../gallery/Gallery';
 import { startApp } from './startApp';
 import { applyFontScale } from './system/applyFontScale';
+import { emulateLayoutEvents } from './system/emulateLayoutEvents';
 import { emulateTouchScrolling } from './system/emulateTouchScrolling';
 
 /** Loads this page again in a frame, so that the app's window is phone-sized. */
@@ -23,6 +24,7 @@ const isDesktopWindow = matchMedia(
 ).matches;
 
 applyFontScale(Number(parameters.get('fontScale') ?? 1));
+emulateLayoutEvents();
 emulateTouchScrolling();
 
 if (parameters.has('gallery')) {

@@ -1,14 +1,16 @@
 import { UiProvider } from '@tiledrop/ui';
 import { StatusBar } from 'expo-status-bar';
-import { useMemo, type ReactNode } from 'react';
+import { useEffect, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useColorScheme } from 'react-native';
 
 import { useSettingsStore } from '../hooks/storeHooks';
+import { useServices } from '../hooks/useRuntime';
 
-/** Applies the appearance setting to the theme and the status bar. */
+/** Applies the appearance setting to the theme and to the system's views. */
 export function AppearanceProvider({ children }: { children: ReactNode }) {
   const { t } = useTranslation();
+  const { setAppearance } = useServices();
   const appearance = useSettingsStore((state) => state.appearance);
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const colorScheme = appearance === 'system' ? systemScheme : appearance;
@@ -22,6 +24,10 @@ export function AppearanceProvider({ children }: { children: ReactNode }) {
     }),
     [t]
   );
+
+  useEffect(() => {
+    setAppearance(appearance);
+  }, [appearance, setAppearance]);
 
   return (
     <UiProvider colorScheme={colorScheme} labels={labels}>

@@ -21,6 +21,7 @@ import { createOverlayService } from './overlay/overlayService';
 import { pickerService } from './pickerService';
 import { playHaptic } from './playHaptic';
 import { secretService } from './secretService';
+import { setAppearance } from './setAppearance';
 import { createShareService } from './sharing/shareService';
 import { uploadService } from './uploadService';
 
@@ -34,6 +35,7 @@ export function createDeviceServices({ apiUrl }: { apiUrl: string }): Services {
     openDatabase,
     generateUuid: randomUUID,
     playHaptic,
+    setAppearance,
 
     archives: archiveService,
     billing: createBillingService(),

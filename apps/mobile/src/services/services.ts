@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 
+import type { Appearance } from '../models/settings';
 import type { ArchiveService } from './archiveService';
 import type { BillingService } from './billingService';
 import type { ClipboardService } from './clipboardService';
@@ -35,6 +36,8 @@ export interface Services {
   /** Returns a cryptographically random version 4 UUID. */
   generateUuid: () => string;
   playHaptic: (effect: HapticEffect) => void;
+  /** Applies the setting to the keyboard, pickers and other system views. */
+  setAppearance: (appearance: Appearance) => void;
 
   archives: ArchiveService;
   billing: BillingService;

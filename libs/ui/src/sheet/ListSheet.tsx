@@ -12,6 +12,8 @@ interface ListSheetProps<Item> extends SheetProps {
   renderItem: (item: Item) => ReactElement;
   /** Scrolls with the items, above them. */
   header?: ReactElement;
+  /** Scrolls with the items, below them. */
+  listFooter?: ReactElement;
   emptyState?: ReactElement;
   /** Requests the next page of `items`. */
   onEndReached?: () => void;
@@ -23,6 +25,7 @@ export function ListSheet<Item>({
   getItemKey,
   renderItem,
   header,
+  listFooter,
   emptyState,
   onEndReached,
   ...sheetProps
@@ -37,6 +40,7 @@ export function ListSheet<Item>({
         renderItem={({ item }: { item: Item }) => renderItem(item)}
         ItemSeparatorComponent={Divider}
         ListHeaderComponent={header}
+        ListFooterComponent={listFooter}
         ListEmptyComponent={emptyState}
         onEndReached={onEndReached}
         windowSize={5}

@@ -1,11 +1,11 @@
-import { Button, ButtonRow, Sheet } from '@tiledrop/ui';
+import { Box, Button, ButtonRow, Sheet } from '@tiledrop/ui';
 import Copy from 'lucide-react-native/icons/copy';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { useTranslation } from 'react-i18next';
 
-import { describeShelfItem } from '../../i18n/shelfText';
+import { describeAge, describeShelfItem } from '../../i18n/shelfText';
 import { getItemText } from '../../models/itemKind';
 import type { ShelfItem } from '../../models/shelfItem';
 import { ItemPreview } from './ItemPreview';
@@ -69,16 +69,30 @@ interface ItemPreviewSheetProps {
 }
 
 export function ItemPreviewSheet({ item, onClose }: ItemPreviewSheetProps) {
+  const { t } = useTranslation();
+
+  // The name of a text or a link would repeat the sheet's content.
+  const getHeading = (shelfItem: ShelfItem) =>
+    shelfItem.content.kind === 'file'
+      ? { title: shelfItem.name, subtitle: describeShelfItem(shelfItem) }
+      : {
+          title: t(`shelf.kinds.${shelfItem.content.kind}`),
+          subtitle: describeAge(shelfItem.addedAt),
+        };
+
   return (
     <Sheet
       isOpen={item !== undefined}
       onClose={onClose}
-      title={item?.name}
-      subtitle={item && describeShelfItem(item)}
+      {...(item && getHeading(item))}
       hasCloseButton
       footer={item && <ItemActions item={item} onSend={onClose} />}
     >
-      {item && <ItemPreview content={item.content} />}
+      {item && (
+        <Box paddingVertical="s">
+          <ItemPreview content={item.content} />
+        </Box>
+      )}
     </Sheet>
   );
 }

@@ -1,4 +1,4 @@
-import { ListSheet, useBackPress } from '@tiledrop/ui';
+import { ListSheet, Text, useBackPress } from '@tiledrop/ui';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -44,6 +44,7 @@ function GridShelfSheet({ gridId, isOpen, onClose }: GridShelfSheetProps) {
   const [prompt, setPrompt] = useState<'clear' | 'move' | null>(null);
   const { isSelecting, selectedIds } = selection;
   const { itemCount } = summary;
+  const previewItem = items?.find(({ id }) => id === previewId);
 
   useBackPress(isSelecting, selection.stopSelecting);
 
@@ -98,13 +99,19 @@ function GridShelfSheet({ gridId, isOpen, onClose }: GridShelfSheetProps) {
     />
   );
 
+  const dragHint = (
+    <Text variant="caption" color="textMuted" paddingVertical="xs">
+      {t('shelf.dragHint')}
+    </Text>
+  );
+
   return (
     <>
       <ListSheet
         isOpen={isOpen}
         onClose={onClose}
         size="half"
-        isLowered={isDragging}
+        isLowered={isDragging || previewItem !== undefined || prompt !== null}
         title={t('shelf.title', { gridName })}
         subtitle={getSubtitle()}
         headerAction={headerAction}
@@ -113,15 +120,13 @@ function GridShelfSheet({ gridId, isOpen, onClose }: GridShelfSheetProps) {
         getItemKey={({ id }) => id}
         renderItem={renderRow}
         onEndReached={() => runAction(() => loadMoreItems(gridId))}
+        listFooter={itemCount > 0 ? dragHint : undefined}
         emptyState={
           <EmptyShelf gridId={gridId} isLoading={!items || addingCount > 0} />
         }
         testID="shelf-sheet"
       />
-      <ItemPreviewSheet
-        item={items?.find(({ id }) => id === previewId)}
-        onClose={closeChildSheets}
-      />
+      <ItemPreviewSheet item={previewItem} onClose={closeChildSheets} />
       <MoveItemsSheet
         sourceGridId={gridId}
         itemIds={selectedIds}
