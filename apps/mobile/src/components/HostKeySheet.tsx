@@ -2,9 +2,16 @@ import { Box, CardList, ConfirmSheet, Text } from '@tiledrop/ui';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 
 import type { HostKey } from '../models/destination';
 import type { HostKeyChallenge } from '../models/failure';
+
+// In the app's typeface, `I` and `l` look the same.
+const FINGERPRINT_FONT = Platform.select({
+  ios: 'Menlo',
+  default: 'monospace',
+});
 
 function FingerprintRow({
   label,
@@ -16,7 +23,12 @@ function FingerprintRow({
   return (
     <Box paddingVertical="m" gap="xxs">
       <Text variant="detail">{`${label} · ${hostKey.type}`}</Text>
-      <Text selectable variant="control">
+      <Text
+        selectable
+        variant="detail"
+        color="text"
+        fontFamily={FINGERPRINT_FONT}
+      >
         {hostKey.fingerprint}
       </Text>
     </Box>

@@ -200,6 +200,8 @@ export function createTileCommands(runtime: Runtime, stores: DataStores) {
   return {
     /** Drops the input bar's items, or opens the tile, or asks for items. */
     pressTile: reportErrors(pressTile),
+    /** Requests the screen that supplies what the tile lacks, if anything. */
+    openTileSetup: reportErrors(async (tile: Tile) => requireReadyTile(tile)),
     pickItemsForTile: reportErrors(pickItemsForTile),
     dropOnTile: reportErrors(dropOnTile),
     /** Moves items that are all on a shelf already, and copies any others. */

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -43,7 +43,10 @@ function DialogPanel({ title, onClose, children }: DialogProps) {
         keyboardStyle,
       ]}
     >
-      <Scrim onPress={onClose} />
+      {/* A tap that is meant to hide the keyboard must not discard the form. */}
+      <Scrim
+        onPress={() => (Keyboard.isVisible() ? Keyboard.dismiss() : onClose())}
+      />
       <Box
         flexShrink={1}
         width="100%"

@@ -26,8 +26,8 @@ export function ImportSummarySheet({
   const unfinishedTiles = (summary?.gridIds ?? [])
     .flatMap((gridId) => tilesByGridId[gridId] ?? [])
     .flatMap((tile) => {
-      const setupProblem = findSetupProblem(tile.steps, references);
-      return setupProblem ? [{ tile, ...setupProblem }] : [];
+      const problem = findSetupProblem(tile.steps, references)?.problem;
+      return problem ? [{ tile, problem }] : [];
     });
 
   const describeSummary = ({

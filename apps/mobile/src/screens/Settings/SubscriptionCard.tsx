@@ -11,7 +11,7 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 export function SubscriptionCard() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { status, entitlement } = useEntitlementStore((state) => state);
+  const { status, entitlement, offer } = useEntitlementStore((state) => state);
   const isLocked = useIsFeatureLocked('paidAction');
   const isExpired = status === 'expired';
   return (
@@ -20,7 +20,11 @@ export function SubscriptionCard() {
         icon={isExpired ? Lock : Sparkles}
         iconColor={isExpired ? 'warning' : 'accent'}
         title={t(isLocked ? 'common.subscribe' : 'subscription.title')}
-        subtitle={describeEntitlement(status, entitlement)}
+        subtitle={
+          status === 'none' && offer?.hasFreeTrial === false
+            ? t('subscription.tagline')
+            : describeEntitlement(status, entitlement)
+        }
         onPress={() => navigation.navigate('Subscription')}
       />
     </CardList>

@@ -4,39 +4,19 @@ import { useTranslation } from 'react-i18next';
 import type { SetupProblem } from '../../actions/tileStatus';
 import { TileIcon } from '../../components/TileIcon';
 import { useGrid } from '../../hooks/selectorHooks';
-import type { Step } from '../../models/step';
+import { useCommands } from '../../hooks/useRuntime';
 import type { Tile } from '../../models/tile';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
 
 interface UnfinishedTileRowProps {
   tile: Tile;
-  step: Step;
   problem: SetupProblem;
 }
 
 /** Opens the editor that supplies what an imported tile lacks. */
-export function UnfinishedTileRow({
-  tile,
-  step,
-  problem,
-}: UnfinishedTileRowProps) {
+export function UnfinishedTileRow({ tile, problem }: UnfinishedTileRowProps) {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
+  const commands = useCommands();
   const grid = useGrid(tile.gridId);
-
-  function openEditor() {
-    if (
-      'destinationId' in step &&
-      step.destinationId &&
-      problem !== 'needsDestination'
-    ) {
-      navigation.navigate('DestinationEditor', {
-        destinationId: step.destinationId,
-      });
-    } else {
-      navigation.navigate('TileEditor', { tileId: tile.id });
-    }
-  }
 
   return (
     <ListRow
@@ -48,7 +28,7 @@ export function UnfinishedTileRow({
         </Text>
       }
       value={grid?.name}
-      onPress={openEditor}
+      onPress={() => commands.openTileSetup(tile)}
     />
   );
 }

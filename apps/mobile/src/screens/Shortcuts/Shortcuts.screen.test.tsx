@@ -15,6 +15,7 @@ test('lists the shorten shortcut only on the tile that has it', async () => {
   await renderApp({ app, route: ['Shortcuts'] });
 
   expect(
-    screen.getByRole('button', { name: /^Shorten link/ })
-  ).toContainElement(screen.getByLabelText('Ctrl+Alt+Meta+S'));
+    screen.getByRole('button', { name: /^Shorten link.*Ctrl\+Alt\+Meta\+S/ })
+  ).toBeOnTheScreen();
+  expect(screen.queryByText('Shorten a link')).not.toBeOnTheScreen();
 });
