@@ -1,6 +1,6 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 /** Returns the button whose whole name is `name`, or matches it. */
-export function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
+export function getButton(parent: Page | Locator, name: string | RegExp) {
+  return parent.getByRole('button', { name, exact: true });
 }
