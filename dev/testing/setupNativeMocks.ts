@@ -14,11 +14,11 @@ jest.mock(
 
 setUpTests();
 
-/** @gorhom/bottom-sheet prints these whenever Jest renders a sheet. */
-const SHEET_WARNINGS =
-  /scrollable node handle id|Dependencies should only be used on the web/i;
+/** Sheets and sortable lists print these because Jest has no native views. */
+const LIBRARY_WARNINGS =
+  /scrollable node handle id|animatedRef is not initialized|Dependencies should only be used on the web/i;
 
 const printWarning = console.warn;
 console.warn = (...parts) => {
-  if (!SHEET_WARNINGS.test(String(parts[0]))) printWarning(...parts);
+  if (!LIBRARY_WARNINGS.test(String(parts[0]))) printWarning(...parts);
 };
