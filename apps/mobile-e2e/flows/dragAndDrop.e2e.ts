@@ -1,5 +1,6 @@
 import { expect, test } from '../support/fixtures';
 import { getButton } from '../support/getButton';
+import { installCommitCounter } from '../support/installCommitCounter';
 import { createFile, createPhoto } from '../support/testFiles';
 
 const WORK_GRID = {
@@ -11,7 +12,7 @@ const WORK_GRID = {
 };
 const LONG_GRID = {
   name: 'Clients',
-  tiles: Array.from({ length: 80 }, (_, index) => ({
+  tiles: Array.from({ length: 48 }, (_, index) => ({
     directory: `Client ${index + 1}`,
   })),
 };
@@ -38,6 +39,40 @@ test('acceptance 6: a 4000×2000 image dragged onto an 800×600 tile becomes 800
     width: 800,
     height: 400,
   });
+});
+
+test('a drag commits to React only when its target changes', async ({
+  page,
+  launchApp,
+  touch,
+}) => {
+  const countCommits = await installCommitCounter(page);
+  await launchApp({
+    grids: [
+      {
+        name: 'Work',
+        tiles: [{ steps: ['shortenUrl'] }, { steps: ['nearbyShare'] }],
+      },
+    ],
+    device: { clipboardText: 'https://example.org/a' },
+  });
+  const inputBar = page.getByTestId('input-bar');
+  const { x, y } = await getButton(page, 'Shorten link').boundingBox();
+  await getButton(page, 'Paste').tap();
+  await touch.pressDown(inputBar);
+  await touch.moveTo({ x: x + 5, y: y + 80 });
+  await expect(inputBar).toContainText('Release to shorten');
+
+  const commitCountWithinTile = await countCommits(() =>
+    touch.moveTo({ x: x + 80, y: y + 5 })
+  );
+  const commitCountAcrossTiles = await countCommits(async () => {
+    await touch.moveTo(getButton(page, 'Nearby'));
+    await expect(inputBar).toContainText('Release to send nearby');
+  });
+
+  expect(commitCountWithinTile).toBe(0);
+  expect(commitCountAcrossTiles).toBe(1);
 });
 
 test('a missed drop leaves the items in the input bar', async ({
@@ -91,12 +126,12 @@ test('a drag at the bottom edge scrolls to a tile that then takes the drop', asy
     .getByTestId('grid-page')
     .boundingBox();
   await touch.moveTo({ x: x + width / 2, y: y + height - 4 });
-  await expect(getButton(page, 'Client 80')).toBeInViewport({ ratio: 1 });
-  await touch.moveTo(getButton(page, 'Client 70'));
+  await expect(getButton(page, 'Client 48')).toBeInViewport({ ratio: 1 });
+  await touch.moveTo(getButton(page, 'Client 38'));
   await touch.release();
 
   await expect(page.getByTestId('toast')).toContainText('Invoice.pdf');
-  expect(String(await phone.readFile('Client 70/Invoice.pdf'))).toBe('total');
+  expect(String(await phone.readFile('Client 38/Invoice.pdf'))).toBe('total');
 });
 
 test('a drop finds its tile on the second grid after a rotation', async ({

@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { expect, test } from '../support/fixtures';
 import { getButton } from '../support/getButton';
 import type { Phone } from '../support/phone';
+import type { Touch } from '../support/touch';
 
 const grids = [
   {
@@ -68,14 +69,23 @@ test.describe('a drop on Add to Grid', () => {
     await expect(page.getByText('Edit tiles')).toBeHidden();
   }
 
+  /** Drags straight down, since a sideways drag scrolls the strip. */
+  async function dragDownToAddArea(page: Page, touch: Touch, name: string) {
+    await touch.pressDown(getButton(page, name));
+    const option = await getButton(page, name).boundingBox();
+    const area = await getButton(page, 'Add to Grid').boundingBox();
+    await touch.moveTo({
+      x: option.x + option.width / 2,
+      y: area.y + area.height / 2,
+    });
+    await touch.release();
+  }
+
   test('makes a tile of an action', async ({ page, launchApp, touch }) => {
     await launchApp();
     await startEditing(page);
 
-    await touch.drag(
-      getButton(page, 'Add Image link'),
-      getButton(page, 'Add to Grid')
-    );
+    await dragDownToAddArea(page, touch, 'Add Image link');
 
     await expect(getLabelField(page)).toHaveValue('Image link');
   });
@@ -84,10 +94,7 @@ test.describe('a drop on Add to Grid', () => {
     const phone = await launchApp();
     await startEditing(page);
 
-    await touch.drag(
-      getButton(page, 'Add Folder'),
-      getButton(page, 'Add to Grid')
-    );
+    await dragDownToAddArea(page, touch, 'Add Folder');
     await phone.pickDirectory('Documents/Receipts');
 
     await expect(getLabelField(page)).toHaveValue('Receipts');
@@ -98,10 +105,7 @@ test.describe('a drop on Add to Grid', () => {
     await startEditing(page);
     await getButton(page, 'Add Calendar').scrollIntoViewIfNeeded();
 
-    await touch.drag(
-      getButton(page, 'Add Calendar'),
-      getButton(page, 'Add to Grid')
-    );
+    await dragDownToAddArea(page, touch, 'Add Calendar');
 
     await expect(getLabelField(page)).toHaveValue('Calendar');
   });

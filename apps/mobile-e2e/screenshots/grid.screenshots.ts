@@ -125,7 +125,7 @@ test('tasks', async ({ page, launchApp, captureScreen }) => {
 
   await getButton(page, 'Close').tap();
   await phone.setState({ isOnline: true });
-  await expect(page.getByText('3 running, 1 queued')).toBeVisible();
+  await expect(getButton(page, /^3 running, 1 queued, 3[78]%/)).toBeVisible();
   await captureScreen('grid-running');
 });
 

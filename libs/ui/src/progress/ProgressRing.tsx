@@ -5,6 +5,9 @@ import Svg, { Circle } from 'react-native-svg';
 import { useTheme } from '../theme/theme';
 import { useProgress, type ProgressProps } from './useProgress';
 
+/** Keeps a ring at 0% from looking inactive. */
+const MIN_ARC_FRACTION = 0.04;
+
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
 interface ProgressRingProps extends ProgressProps {
@@ -29,7 +32,8 @@ export function ProgressRing({
     strokeWidth,
   };
   const arcProps = useAnimatedProps(() => ({
-    strokeDashoffset: circumference * (1 - animatedFraction.get()),
+    strokeDashoffset:
+      circumference * (1 - Math.max(animatedFraction.get(), MIN_ARC_FRACTION)),
   }));
 
   return (

@@ -72,9 +72,9 @@ export function DragPreview() {
               justifyContent="center"
               borderRadius="tile"
               backgroundColor="surfaceRaised"
-              style={{ boxShadow: shadows.floating }}
+              style={{ margin: -8, boxShadow: shadows.floating }}
             >
-              <TileIcon tile={payload.tile} size={PREVIEW_SIZE - 10} />
+              <TileIcon tile={payload.tile} size={PREVIEW_SIZE} />
             </Box>
           )}
         </Box>

@@ -18,7 +18,6 @@ import { useDragContext } from './DragProvider';
 import { findTarget, type Point, type Rect } from './dropGeometry';
 
 export const DRAG_LONG_PRESS_MS = 350;
-const ACTIVATION_DISTANCE = 8;
 /** Keeps a resting finger from dropping on a tile that a sheet uncovers. */
 const MIN_DROP_DISTANCE = 24;
 /** Keeps a drop on a large target near the finger. */
@@ -26,9 +25,10 @@ const MAX_SNAP_DISTANCE = 64;
 const DROP_TIMING = { duration: motion.overlayDuration };
 
 const ACTIVATIONS = {
-  immediate: { minDistance: ACTIVATION_DISTANCE },
+  immediate: { minDistance: 8 },
   longPress: { activateAfterLongPress: DRAG_LONG_PRESS_MS },
-  vertical: { activeOffsetY: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE] },
+  // This is below a scroll view's touch slop, so a diagonal drag wins over it.
+  vertical: { activeOffsetY: [-5, 5] },
 } satisfies Record<string, PanGestureConfig>;
 
 type Activation = keyof typeof ACTIVATIONS;

@@ -74,6 +74,16 @@ test('ends a drag when a rotation replaces its source', async () => {
   ).toBeNull();
 });
 
+test('leaves edit mode when items arrive in the input bar', async () => {
+  const app = await renderGrid();
+  await fireEvent(screen.getByLabelText('Zip'), 'longPress');
+  expect(screen.getByText('Done')).toBeOnTheScreen();
+
+  await holdItems(app, [link]);
+
+  expect(screen.getByTestId('input-bar')).toBeOnTheScreen();
+});
+
 test('reorders a tile by a screen reader action', async () => {
   const { stores } = await renderGrid();
 

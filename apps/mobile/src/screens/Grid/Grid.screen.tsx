@@ -1,6 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { Screen, useBackPress, useHasOpenOverlay } from '@tiledrop/ui';
-import { useCallback, useState } from 'react';
+import { Screen, useHasOpenOverlay } from '@tiledrop/ui';
 
 import { useDragOrigin } from '../../components/drag/DragProvider';
 import { DropZone } from '../../components/drag/DropZone';
@@ -22,12 +21,7 @@ export function GridScreen() {
   const isExposed =
     isFocused && (!hasOpenOverlay || dragOrigin === 'shelfSheet');
 
-  const [isEditing, setIsEditing] = useState(false);
-  const startEditing = useCallback(() => setIsEditing(true), []);
-  const stopEditing = useCallback(() => setIsEditing(false), []);
-  // Items dragged from the floating shelf need the tiles' drop feedback.
-  if (isEditing && dragOrigin !== null && isFocused) setIsEditing(false);
-  useBackPress(isEditing && isExposed, stopEditing);
+  const { isEditing, startEditing, stopEditing } = useEditMode(isExposed);
 
   const header = (
     <GridHeader

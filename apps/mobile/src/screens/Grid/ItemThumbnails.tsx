@@ -15,9 +15,10 @@ interface ItemThumbnailsProps {
 /** Overlaps the thumbnails of the first few `items`. */
 export function ItemThumbnails({ items, ringColor }: ItemThumbnailsProps) {
   const { hasNarrowControls } = useGridLayout();
+  const thumbnailCount = hasNarrowControls ? 1 : MAX_THUMBNAIL_COUNT;
   return (
-    <ThumbnailStack ringColor={ringColor} overlap={hasNarrowControls ? 37 : 16}>
-      {items.slice(0, MAX_THUMBNAIL_COUNT).map((item, index) => (
+    <ThumbnailStack ringColor={ringColor}>
+      {items.slice(0, thumbnailCount).map((item, index) => (
         <ItemThumbnail key={index} item={item} size={THUMBNAIL_SIZE} />
       ))}
     </ThumbnailStack>
