@@ -8,6 +8,7 @@ import { GridControls } from './GridControls';
 import { GridHeader } from './GridHeader';
 import { GridPager } from './GridPager';
 import { SidePanelScreen } from './SidePanelScreen';
+import { useEditMode } from './useEditMode';
 import { useGridLayout } from './useGridLayout';
 import { useUnseenFailures } from './useUnseenFailures';
 
