@@ -5,7 +5,6 @@ import { useTileStore } from '../../hooks/storeHooks';
 import {
   DEFAULT_SHORTEN_SHORTCUT,
   hasBuiltInShortenShortcut,
-  splitShortcut,
 } from '../../models/shortcut';
 
 export function BuiltInShortcuts() {
@@ -19,14 +18,12 @@ export function BuiltInShortcuts() {
       <CardList>
         <ListRow
           title={t('shortcuts.switchGrid')}
-          trailing={<KeyCaps keys={['Ctrl', t('shortcuts.gridNumbers')]} />}
+          trailing={<KeyCaps keys={[t('shortcuts.gridKeys')]} />}
         />
         {isShortenBuiltIn && (
           <ListRow
             title={t('shortcuts.shorten')}
-            trailing={
-              <KeyCaps keys={splitShortcut(DEFAULT_SHORTEN_SHORTCUT)} />
-            }
+            trailing={<KeyCaps keys={[DEFAULT_SHORTEN_SHORTCUT]} />}
           />
         )}
       </CardList>

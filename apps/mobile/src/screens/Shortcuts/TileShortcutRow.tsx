@@ -2,7 +2,6 @@ import { Box, KeyCaps, ListRow, useIsLargeText } from '@tiledrop/ui';
 import { useTranslation } from 'react-i18next';
 
 import { TileIcon } from '../../components/TileIcon';
-import { splitShortcut } from '../../models/shortcut';
 import type { Tile } from '../../models/tile';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 
@@ -10,8 +9,7 @@ export function TileShortcutRow({ tile }: { tile: Tile }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const isLargeText = useIsLargeText();
-  const keys =
-    tile.shortcut && !isLargeText ? splitShortcut(tile.shortcut) : null;
+  const keys = tile.shortcut && !isLargeText ? [tile.shortcut] : null;
   return (
     <ListRow
       leading={<TileIcon tile={tile} size={32} />}

@@ -89,27 +89,29 @@ export function SubscriptionScreen({
         </>
       }
     >
-      <Box alignItems="center" gap="xs" marginBottom="xl">
-        {!isCompact && <ProArtwork />}
-        <Text role="heading" variant="display" textAlign="center">
-          {t('subscription.title')}
-        </Text>
-        {hasEverSubscribed ? (
-          <Text
-            variant="bodyStrong"
-            color={isLocked ? 'warning' : 'accent'}
-            textAlign="center"
-          >
-            {describeEntitlement(status, entitlement)}
+      <Box flexGrow={1} justifyContent="center">
+        <Box alignItems="center" gap="xs" marginBottom="xl">
+          {!isCompact && <ProArtwork />}
+          <Text role="heading" variant="display" textAlign="center">
+            {t('subscription.title')}
           </Text>
-        ) : (
-          <Text color="textMuted" textAlign="center">
-            {t('subscription.tagline')}
-          </Text>
-        )}
-        {isCompact && <Box marginTop="s">{terms}</Box>}
+          {hasEverSubscribed ? (
+            <Text
+              variant="bodyStrong"
+              color={isLocked ? 'warning' : 'accent'}
+              textAlign="center"
+            >
+              {describeEntitlement(status, entitlement)}
+            </Text>
+          ) : (
+            <Text color="textMuted" textAlign="center">
+              {t('subscription.tagline')}
+            </Text>
+          )}
+          {isCompact && <Box marginTop="s">{terms}</Box>}
+        </Box>
+        <FeatureList />
       </Box>
-      <FeatureList />
     </Screen>
   );
 }
