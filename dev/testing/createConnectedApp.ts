@@ -1,27 +1,10 @@
-import type { DestinationType } from '@tiledrop/mobile/src/models/destination';
-import { createDestinationFormValues } from '@tiledrop/mobile/src/models/destinationForm';
-
 import type { DeviceState } from '../fakes/deviceState';
 import { createEntitlement } from '../fakes/fakeBillingService';
 import { createTestApp } from './createTestApp';
 import { startApiServer } from './startApiServer';
+import { createTestDestinationValues } from './testDestination';
 
-export const TEST_SECRET = 'correct-horse-battery-staple';
-
-export function createTestDestinationValues(type: DestinationType) {
-  return {
-    ...createDestinationFormValues(type),
-    name: 'Home server',
-    urlBase: 'https://files.example',
-    host: 'files.example.org',
-    user: 'deploy',
-    password: TEST_SECRET,
-    region: 'eu-west-2',
-    bucket: 'photos',
-    accessKeyId: 'test-access-key',
-    secretAccessKey: TEST_SECRET,
-  };
-}
+export { createTestDestinationValues, TEST_SECRET } from './testDestination';
 
 /** Starts an API server, and a subscriber's app with both destination types. */
 export async function createConnectedApp(state?: Partial<DeviceState>) {

@@ -6,7 +6,10 @@ import type { Services } from '@tiledrop/mobile/src/services/services';
 import { randomUUID } from 'node:crypto';
 import { createElement } from 'react';
 
-import { createSharedFakes } from '../fakes/createSharedFakes';
+import {
+  createSharedFakes,
+  type HostAdapters,
+} from '../fakes/createSharedFakes';
 import {
   createDeviceStore,
   type DeviceState,
@@ -23,6 +26,8 @@ import { createSqlJsDatabase, type SqlJsDatabase } from './sqlJsDatabase';
 interface FakeServicesOptions extends Partial<DeviceState> {
   /** The address of a server that the test started. */
   apiUrl?: string;
+  /** Replaces the real image codec or HTTP client. */
+  adapters?: Partial<HostAdapters>;
 }
 
 export type FakeServices = ReturnType<typeof createSharedFakes> &
@@ -43,11 +48,11 @@ const UNREACHABLE_API_URL = 'unreachable://server';
 
 /** Renders a host element, so that `fireEvent(view, 'drop', …)` works. */
 function NativeView(props: SystemDragViewProps | SystemDropViewProps) {
-  return createElement('View', props);
+  return createElement<typeof props>('View', props);
 }
 
 function startProcess(
-  { apiUrl = UNREACHABLE_API_URL, ...state }: FakeServicesOptions,
+  { apiUrl = UNREACHABLE_API_URL, adapters, ...state }: FakeServicesOptions,
   disk: FakeDisk,
   database: SqlJsDatabase
 ): FakeServices {
@@ -62,6 +67,7 @@ function startProcess(
         imageCodec: sharpImageCodec,
         sendUpload: sendNodeUpload,
         presentShareSheet: async () => shareOutcomes.shift() ?? 'shared',
+        ...adapters,
       }
     ),
     apiUrl,
@@ -74,7 +80,12 @@ function startProcess(
     restart(nextState) {
       process.kill();
       return startProcess(
-        { ...getStateAfterRestart(device.getState()), ...nextState, apiUrl },
+        {
+          ...getStateAfterRestart(device.getState()),
+          ...nextState,
+          apiUrl,
+          adapters,
+        },
         new FakeDisk(disk.listDescendants()),
         database
       );

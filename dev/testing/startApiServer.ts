@@ -1,13 +1,8 @@
 import { once } from 'node:events';
-import { createServer, type IncomingHttpHeaders, type Server } from 'node:http';
+import { createServer, type Server } from 'node:http';
 import { buffer as readBuffer } from 'node:stream/consumers';
 
-interface RecordedRequest {
-  method: string;
-  url: string;
-  headers: IncomingHttpHeaders;
-  body: Buffer;
-}
+import { buildSuccessReply, type RecordedRequest } from './apiReplies';
 
 type Reply = { status: number; body?: object | string } | 'drop';
 
@@ -16,34 +11,6 @@ const servers: Server[] = [];
 afterEach(() => {
   for (const server of servers.splice(0)) server.close().closeAllConnections();
 });
-
-function buildSuccessReply(
-  { method, url, headers }: RecordedRequest,
-  id: string
-): Reply {
-  if (method === 'DELETE' || url.includes('?')) return { status: 204 };
-  const deleteToken = `delete-token-${id}`;
-  if (url === '/v1/shorten') {
-    return {
-      status: 200,
-      body: { short: `https://drop.example/${id}`, code: id, deleteToken },
-    };
-  }
-  if (url === '/v1/images') {
-    return {
-      status: 200,
-      body: { url: `https://drop.example/i/${id}`, id, deleteToken },
-    };
-  }
-  const encodedPath = String(headers['x-file-name']);
-  return {
-    status: 200,
-    body: {
-      path: decodeURIComponent(encodedPath),
-      url: `https://files.example/${encodedPath}`,
-    },
-  };
-}
 
 /** Serves the API on loopback until the test ends, recording each request. */
 export async function startApiServer() {

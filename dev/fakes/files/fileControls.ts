@@ -100,6 +100,8 @@ export function createFileControls({ disk, generateUuid }: FakeContext) {
     revokeGrant: (uri: string) =>
       disk.saveEntry(getEntryUnchecked(uri), { grant: 'none' }),
     deleteExternally: (uri: string) => disk.deleteEntry(getEntryUnchecked(uri)),
+    writeExternally: (uri: string, text: string) =>
+      void disk.createFile(parseUri(uri).path, strToU8(text)),
     emptyCache: () =>
       disk.listChildren('cache').forEach((entry) => disk.deleteEntry(entry)),
     getFreeSpace: () => disk.freeByteCount,

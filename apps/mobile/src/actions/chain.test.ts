@@ -1,4 +1,5 @@
 import { createConnectedApp } from '@tiledrop/dev/testing/createConnectedApp';
+import { createTestImage } from '@tiledrop/dev/testing/createTestImage';
 import { unzipSync } from 'fflate';
 
 import { areStepsLocked, listNextActionTypes } from './chain';
@@ -126,4 +127,19 @@ test('makes no zip file while one of its items has failed', async () => {
   ]);
 
   expect(await listShelf()).toEqual([]);
+});
+
+test('saves a generated file beside the file that an earlier step moved', async () => {
+  const { files, addTile, runTask } = await createConnectedApp();
+  const target = files.addDirectory('Pictures');
+  const tile = await addTile(
+    { type: 'move', targetUri: target.uri },
+    { type: 'convertImage' }
+  );
+
+  await runTask(tile, [
+    files.addFile({ name: 'a.jpg', content: await createTestImage() }),
+  ]);
+
+  expect(files.listNames(target.uri)).toEqual(['a.jpg', 'a.png']);
 });

@@ -150,3 +150,21 @@ test('reports a full disk and leaves no partial output', async () => {
   expect(failure.code).toBe('storageFull');
   expect(listTarget()).toEqual([]);
 });
+
+test('writes two files when parallel tasks reach one directory by two URIs', async () => {
+  const { files, tile, addFile, addTile, listTarget, runTask } =
+    await createCopyFixture();
+  const parentTile = await addTile({
+    type: 'copy',
+    targetUri: files.addDirectory('Documents').uri,
+    nameTemplate: 'Receipts/{name}',
+  });
+  const emptyFile = files.addTemporaryCopy({ name: 'same.pdf', content: '' });
+
+  await Promise.all([
+    runTask(tile, [addFile('a.pdf'), emptyFile]),
+    runTask(parentTile, [addFile('b.pdf'), addFile('same.pdf')]),
+  ]);
+
+  expect(listTarget()).toEqual(['a.pdf', 'b.pdf', 'same (2).pdf', 'same.pdf']);
+});

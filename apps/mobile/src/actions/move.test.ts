@@ -1,4 +1,5 @@
-import { createTestApp, waitUntil } from '@tiledrop/dev/testing/createTestApp';
+import { createTestApp } from '@tiledrop/dev/testing/createTestApp';
+import { runBefore } from '@tiledrop/dev/testing/operationHooks';
 
 import { describeItemResult } from '../i18n/taskText';
 
@@ -114,48 +115,102 @@ test.each(['Trips', 'Trips/Rome'])(
   }
 );
 
-test('keeps a directory that gains a file during the move', async () => {
-  const { files, services, addFile, moveItems } = await createMoveFixture();
-  addFile({ directoryPath: 'Trips' });
-  let lateFile;
-  services.process.setInterceptor((operationName) => {
-    if (operationName !== 'files.writeChunk') return;
-    lateFile ??= addFile({
-      name: 'late.pdf',
-      content: 'late',
-      directoryPath: 'Trips',
-    });
-  });
+test('leaves a directory that is already in the target', async () => {
+  const { files, target, addFile, moveItems } =
+    await createMoveFixture('Documents');
+  addFile({ directoryPath: 'Documents/Trips' });
 
-  await moveItems(files.addDirectory('Trips'));
+  await moveItems(files.addDirectory('Documents/Trips'));
 
-  expect(files.readText(lateFile.uri)).toBe('late');
+  expect(files.listNames(target.uri)).toEqual(['Trips']);
 });
 
-/** Kills a move that many operations after it first lists the target. */
-async function interruptMove(operationCount) {
-  const app = await createMoveFixture();
-  let remainingCount = Infinity;
-  app.services.process.setInterceptor((operationName) => {
-    if (operationName === 'files.listDirectory')
-      remainingCount = operationCount;
-    if (remainingCount === 0) app.services.process.kill();
-    remainingCount -= 1;
-  });
-  const taskId = await app.submitItems(app.tile, [app.addFile()]);
-  await waitUntil(() => remainingCount < 0 || !app.runtime.queue.isBusy());
-  return { taskId, ...(await app.restart()) };
-}
-
-test('ends with one complete file wherever a kill interrupts it', async () => {
-  for (let operationCount = 0; operationCount < 40; operationCount += 1) {
-    const { files, taskId, waitForTask } = await interruptMove(operationCount);
-
-    const { items } = await waitForTask(taskId);
-
-    expect(items).toMatchObject([{ outcome: 'moved' }]);
-    expect(files.listFiles('shared')).toMatchObject([
-      { path: expect.stringContaining('Receipts/a.pdf'), sizeBytes: 7 },
-    ]);
+describe.each([
+  ['during the copy', 'files.writeChunk', 1],
+  ['during the last digest', 'files.calculateSha256', 4],
+])('a file that a moved directory gains %s', (_, operationName, count) => {
+  async function moveGrowingDirectory() {
+    const { files, services, addFile, moveItems } = await createMoveFixture();
+    addFile({ directoryPath: 'Trips' });
+    const lateFile = runBefore(services, operationName, count, () =>
+      addFile({ name: 'late.pdf', content: 'late', directoryPath: 'Trips' })
+    );
+    const { items } = await moveItems(files.addDirectory('Trips'));
+    return { files, result: items[0], lateFile: await lateFile };
   }
+
+  test('is kept', async () => {
+    const { files, lateFile } = await moveGrowingDirectory();
+
+    expect(files.readText(lateFile.uri)).toBe('late');
+  });
+
+  test('is reported', async () => {
+    const { result } = await moveGrowingDirectory();
+
+    expect(describeItemResult(result)).toBe(
+      'Moved: Trips (new, changed or locked files stayed behind)'
+    );
+  });
+});
+
+test.each([
+  ['is truncated while it is copied', 'files.writeChunk', 1, 'rec'],
+  ['is edited while it is copied', 'files.writeChunk', 1, 'RECEIPT'],
+  ['grows after its digest', 'files.calculateSha256', 2, 'receipt, page 2'],
+])('keeps a source that %s', async (_, operationName, count, content) => {
+  const { files, services, addFile, moveItems } = await createMoveFixture();
+  const source = addFile();
+  void runBefore(services, operationName, count, () =>
+    files.writeExternally(source.uri, content)
+  );
+
+  await moveItems(source);
+
+  expect(files.readText(source.uri)).toBe(content);
+});
+
+test('fails if a provider delivers less than the size that it reports', async () => {
+  const { files, addFile, moveItems } = await createMoveFixture();
+  const source = addFile();
+  const { getFileSize } = files;
+  files.getFileSize = async (uri) =>
+    uri === source.uri ? 1000 : getFileSize(uri);
+
+  const { failure } = await moveItems(source);
+
+  expect(failure.code).toBe('copyMismatch');
+});
+
+describe('a verified copy that changes between a kill and the restart', () => {
+  async function resumeShelfMove(changedContent) {
+    const app = await createMoveFixture();
+    await app.stores.commands.dropOnShelf(app.gridId, [
+      app.files.addTemporaryCopy({ name: 'a.pdf', content: 'receipt' }),
+    ]);
+    const killed = new Promise((resolve) => {
+      app.runtime.storage.shelf.releaseItem = () =>
+        new Promise(() => resolve());
+    });
+    const taskId = await app.submitItems(app.tile, await app.listShelf());
+    await killed;
+    app.files.writeExternally(
+      app.files.listFiles('shared')[0].uri,
+      changedContent
+    );
+    const restarted = await app.restart();
+    return { ...restarted, task: await restarted.waitForTask(taskId) };
+  }
+
+  test('leaves its source on the shelf', async () => {
+    const { listShelf } = await resumeShelfMove('RECEIPT');
+
+    expect(await listShelf()).toMatchObject([{ name: 'a.pdf' }]);
+  });
+
+  test('is made again if it was cut short', async () => {
+    const { files, task } = await resumeShelfMove('rec');
+
+    expect(files.readText(task.items[0].file.uri)).toBe('receipt');
+  });
 });

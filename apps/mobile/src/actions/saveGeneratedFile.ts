@@ -54,8 +54,8 @@ export async function saveGeneratedFile(
   const copy = await saveBesideSource(file, item, context);
   if (copy) return { outcome: 'savedBesideSource', output: copy };
 
-  const { content } = await storage.shelf.addItem(item.id, task.gridId, file, {
+  const output = await storage.shelf.addItem(item.id, task.gridId, file, {
     signal,
   });
-  return { outcome: 'savedToShelf', output: content };
+  return { outcome: 'savedToShelf', output };
 }

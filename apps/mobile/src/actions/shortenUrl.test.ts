@@ -51,3 +51,53 @@ test.each([
 
   expect(notices).toEqual([{ tone: 'error', message: 'No link selected' }]);
 });
+
+describe('a rate limit in the middle of a drop', () => {
+  const message = 'Too many requests. Wait a minute and try again.';
+
+  async function reachRateLimit() {
+    const app = await createConnectedApp();
+    app.server.queueReplies('success', {
+      status: 429,
+      body: { code: 'rate_limited', message },
+    });
+    const task = await app.runTask(
+      await app.addTile({ type: 'shortenUrl' }),
+      ['a', 'b', 'c'].map((path) => ({
+        kind: 'url',
+        url: `https://example.org/${path}`,
+      }))
+    );
+    return { ...app, task };
+  }
+
+  test("fails at once with the server's message", async () => {
+    const { notices, server } = await reachRateLimit();
+
+    expect(notices.at(-1)).toMatchObject({ tone: 'error', message });
+    expect(server.requests).toHaveLength(2);
+  });
+
+  test('leaves a retry only the remaining links', async () => {
+    const { device, stores, task, waitForTask } = await reachRateLimit();
+
+    await stores.history.getState().retryTask(task.id);
+    await waitForTask(task.id);
+
+    expect(device.getState().clipboardText.split('\n')).toEqual([
+      'https://drop.example/1',
+      'https://drop.example/3',
+      'https://drop.example/4',
+    ]);
+  });
+});
+
+test.each([
+  '\u202ahttps://example.org/a\u202c',
+  'https://example.org/a\u200b',
+  'See \u2066https://example.org/a\u2069 now',
+])('leaves the invisible marks of %j out of the link', async (text) => {
+  const { sentUrls } = await shortenText(text);
+
+  expect(sentUrls).toEqual(['https://example.org/a']);
+});

@@ -167,13 +167,7 @@ export function createShelfItemRepository({ execute, queryRows }: SqlExecutor) {
       );
     },
 
-    async findState(id: string) {
-      const [row] = await queryRows<{ state: ShelfItemState }>(
-        'SELECT state FROM shelf_items WHERE id = ?',
-        [id]
-      );
-      return row?.state ?? null;
-    },
+    isItemDeleted: (id: string) => hasRow(`id = ? AND state = 'deleted'`, [id]),
 
     findCopies: (ids: readonly string[]) =>
       queryCopies(`id IN ${JSON_LIST} AND directory_grid_id IS NOT NULL`, [

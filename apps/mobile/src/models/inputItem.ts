@@ -50,9 +50,17 @@ export type TextItem = z.infer<typeof textItemSchema>;
 export type UrlItem = z.infer<typeof urlItemSchema>;
 export type InputItem = z.infer<typeof inputItemSchema>;
 
+/** Removes the direction marks and zero-width spaces that apps put around links. */
+export function removeInvisibleMarks(text: string): string {
+  return text.replace(
+    /[\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069]/g,
+    ''
+  );
+}
+
 /** Returns a URL item if `text` is exactly one web address, else a text item. */
 export function createTextItem(text: string): TextItem | UrlItem {
-  const trimmedText = text.trim();
+  const trimmedText = removeInvisibleMarks(text).trim();
   return /^https?:\/\/\S+$/i.test(trimmedText)
     ? { kind: 'url', url: trimmedText }
     : { kind: 'text', text };

@@ -1,6 +1,6 @@
 import { LinkifyIt } from 'linkify-it';
 
-import { createTextItem } from './inputItem';
+import { createTextItem, removeInvisibleMarks } from './inputItem';
 
 export const LINK_FORMATS = ['plain', 'markdown', 'html'] as const;
 const MAX_URL_LENGTH = 2048;
@@ -29,7 +29,9 @@ export function findWebUrls(text: string): string[] {
   const candidates =
     item.kind === 'url'
       ? [item.url]
-      : (linkify.match(text) ?? []).map((match) => match.raw);
+      : (linkify.match(removeInvisibleMarks(text)) ?? []).map(
+          (match) => match.raw
+        );
   return [...new Set(candidates)].filter(
     (url) => url.length <= MAX_URL_LENGTH && parseWebUrl(url) !== null
   );

@@ -34,6 +34,15 @@ export const INITIAL_PROGRESS: TaskProgress = {
   secondsLeft: null,
 };
 
+/** Rescales `progress` to go from `startFraction` to 1. */
+export function offsetProgress(
+  progress: TaskProgress,
+  startFraction: number
+): TaskProgress {
+  const fraction = startFraction + (1 - startFraction) * progress.fraction;
+  return { ...progress, fraction };
+}
+
 /**
  * Sums progress across tasks. `endedCount` tasks count as complete, so that
  * the total does not fall when one of them leaves the queue.

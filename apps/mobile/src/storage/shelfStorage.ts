@@ -2,7 +2,7 @@ import pLimit from 'p-limit';
 
 import type { Database, Repositories } from '../database/database';
 import type { ShelfCopy } from '../database/shelfItemRepository';
-import type { ShelfContent, ShelfItem } from '../models/shelfItem';
+import type { ShelfContent } from '../models/shelfItem';
 import { createEmitter } from '../services/createEmitter';
 import { logUnexpectedError } from '../services/failures';
 import type { FileService } from '../services/fileService';
@@ -66,25 +66,23 @@ export function createShelfStorage(files: FileService, database: Database) {
     try {
       const file = await copyIntoStorage(
         files,
-        { ...source, name },
+        { ...source, name, origin: 'shelf' },
         [SHELVES_DIRECTORY, directoryGridId, id],
         options
       );
       await database.runTransaction(async (transaction) => {
-        await transaction.shelfItems.completeCopy(id, {
-          ...file,
-          origin: 'shelf',
-        });
+        await transaction.shelfItems.completeCopy(id, file);
         if (state !== 'queued') return;
         await transaction.pendingReleases.insertReleases(
           listSourceReleases([source])
         );
       });
+      changes.emit();
+      return file;
     } catch (error) {
       await discardFailedCopy(copy).catch(logUnexpectedError);
       throw error;
     }
-    changes.emit();
   }
 
   return {
@@ -98,28 +96,20 @@ export function createShelfStorage(files: FileService, database: Database) {
       preferredGridId: string,
       content: ShelfContent,
       options: CopyOptions
-    ): Promise<ShelfItem> {
-      const previousState = await shelfItems.findState(id);
+    ): Promise<ShelfContent> {
+      const [existingItem] = await shelfItems.findItems([id]);
+      if (existingItem) return existingItem.content;
       // A purge that is under way must not delete the new attempt's file.
-      if (previousState === 'deleted') await purgeItems();
-      if (previousState !== 'ready') {
-        const [copy] = await database.runTransaction(async (transaction) => {
-          const gridId = await findShelfGridId(transaction, preferredGridId);
-          await transaction.shelfItems.insertItem(
-            id,
-            gridId,
-            content,
-            'copying'
-          );
-          return transaction.shelfItems.findCopies([id]);
-        });
-        if (copy) await copyFile(copy, options);
-        else changes.emit();
-      }
-      const [item] = await shelfItems.findItems([id]);
-      if (!item)
-        throw new Error(`Shelf item ${id} was deleted while being added`);
-      return item;
+      if (await shelfItems.isItemDeleted(id)) await purgeItems();
+
+      const [copy] = await database.runTransaction(async (transaction) => {
+        const gridId = await findShelfGridId(transaction, preferredGridId);
+        await transaction.shelfItems.insertItem(id, gridId, content, 'copying');
+        return transaction.shelfItems.findCopies([id]);
+      });
+      if (!copy) changes.emit();
+      const storedContent = copy ? await copyFile(copy, options) : content;
+      return { ...storedContent, shelfItemId: id };
     },
 
     /** Takes an item off its shelf. Its file stays until `purgeItems`. */

@@ -2,6 +2,7 @@ import type { ActionDependencies } from '../actions/action';
 import type { Task } from '../models/task';
 import {
   INITIAL_PROGRESS,
+  offsetProgress,
   summarizeQueue,
   type ActiveTask,
   type TaskProgress,
@@ -14,12 +15,16 @@ import { endTask, type EndReason } from './taskResults';
 import { runTask } from './taskRunner';
 
 const PROGRESS_INTERVAL_MS = 250;
+/** The part of the progress bar that copying a large input takes up. */
+const RETENTION_SHARE = 0.1;
 
 interface QueueEntry {
   task: Task;
   getProgress: () => TaskProgress;
   controller: AbortController;
   inputRetention: Promise<void>;
+  /** The progress that `inputRetention` has made, up to `RETENTION_SHARE`. */
+  startFraction: number;
   /** Set while the task runs or ends, which keeps it from starting again. */
   work: Promise<void> | null;
   retryTimer?: ReturnType<typeof setTimeout>;
@@ -52,7 +57,7 @@ export function createTaskQueue(
   function listActiveTasks(): ActiveTask[] {
     return [...entries.values()].map((entry) => ({
       task: entry.task,
-      progress: entry.getProgress(),
+      progress: offsetProgress(entry.getProgress(), entry.startFraction),
       waitReason: findWaitReason(entry),
     }));
   }
@@ -148,17 +153,21 @@ export function createTaskQueue(
   function enqueueTask(task: Task) {
     if (entries.has(task.id)) return;
     const controller = new AbortController();
-    entries.set(task.id, {
+    const entry: QueueEntry = {
       task,
       controller,
       getProgress: () => INITIAL_PROGRESS,
-      inputRetention: retainInputs(
-        dependencies,
-        task.id,
-        controller.signal
-      ).catch(logUnexpectedError),
+      inputRetention: retainInputs(dependencies, task.id, {
+        signal: controller.signal,
+        onProgress(fraction) {
+          if (entry.task.state !== 'running') return;
+          entry.startFraction = RETENTION_SHARE * fraction;
+        },
+      }).catch(logUnexpectedError),
+      startFraction: 0,
       work: null,
-    });
+    };
+    entries.set(task.id, entry);
     scheduleTasks();
   }
 

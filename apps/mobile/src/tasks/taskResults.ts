@@ -60,9 +60,12 @@ async function saveEndedTask(
   reason: EndReason
 ): Promise<Task> {
   const { pendingReleases, taskItems, tasks } = transaction;
-  const isCancelled = reason === 'cancelled';
-  if (isCancelled) await taskItems.cancelUnfinishedItems(task.id);
+  if (reason === 'cancelled') await taskItems.cancelUnfinishedItems(task.id);
   const results = await loadItemResults(transaction, task.id);
+  // A cancellation whose commit reported an error can come back as a retry.
+  const isCancelled =
+    reason === 'cancelled' ||
+    results.some(({ state }) => state === 'cancelled');
   const result = summarizeResults(results);
   const failure = isCancelled ? null : (reason ?? findItemFailure(results));
   const finalState = failure ? 'failed' : 'succeeded';

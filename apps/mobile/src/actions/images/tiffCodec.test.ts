@@ -98,3 +98,15 @@ test('stops at the first page of a page list that loops', () => {
 
   expect(decodeTiff(file).hasMorePages).toBe(true);
 });
+
+test('decodes a tiled file without writing to the console', async () => {
+  const log = jest.spyOn(console, 'log');
+  const source = await createSource();
+  const tiling = { tile: true, tileWidth: 16, tileHeight: 16 };
+
+  await expectSameAsSharp(
+    await source.tiff({ compression: 'lzw', ...tiling }).toBuffer()
+  );
+
+  expect(log).not.toHaveBeenCalled();
+});

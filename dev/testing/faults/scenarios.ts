@@ -1,0 +1,256 @@
+import { getAction } from '@tiledrop/mobile/src/actions/registry';
+import { buildTileDraft } from '@tiledrop/mobile/src/actions/tileDefaults';
+
+import { createTestDestinationValues } from '../testDestination';
+import type { FaultyPhone } from './faultyPhone';
+import type { InterferenceName } from './interferences';
+
+export interface Scenario {
+  name: string;
+  /** Sets the phone up without faults, and returns what the user then does. */
+  prepare(
+    phone: FaultyPhone
+  ): Promise<(phone: FaultyPhone) => Promise<unknown>>;
+  taskCount: number;
+  /** Whether doing it again after a fault has to finish it. */
+  isRepeatable?: boolean;
+  /** An interference that would rightly change the result. */
+  excludedInterference?: InterferenceName;
+  /** Lists `<directory, shelf or server>: <content>` for all data at the end. */
+  expected: string[];
+}
+
+/** Adds a file whose content is its name without the extension. */
+function addFile({ services }: FaultyPhone, path: string, content?: string) {
+  const [, directoryPath, name, stem] = /^(.+)\/(([^/]+)\.\w+)$/.exec(path);
+  const file = { name, content: content ?? stem };
+  return directoryPath === 'cache'
+    ? services.files.addTemporaryCopy(file)
+    : services.files.addFile({ ...file, directoryPath });
+}
+
+async function addShelfFile(
+  phone: FaultyPhone,
+  name: string,
+  gridId = phone.gridId
+) {
+  const { addShelfItems, getInputItems, listItemIds } =
+    phone.stores.shelf.getState();
+  await addShelfItems(gridId, [addFile(phone, `cache/${name}`)]);
+  return (await getInputItems(await listItemIds(gridId))).at(-1);
+}
+
+function addDestination({ stores }: FaultyPhone, type: 'cloud' | 'sftp') {
+  return stores.destinations
+    .getState()
+    .saveDestination(null, createTestDestinationValues(type));
+}
+
+function createTransferStep(
+  { services }: FaultyPhone,
+  type: 'copy' | 'move',
+  path: string
+) {
+  return { type, targetUri: services.files.addDirectory(path).uri };
+}
+
+/** Puts `items` into the input bar, and returns their drop on a tile. */
+function prepareDrop({ stores, gridId }: FaultyPhone, settings, items) {
+  const references = {
+    ...stores.presets.getState(),
+    ...stores.destinations.getState(),
+  };
+  const tile = {
+    ...buildTileDraft(
+      { kind: 'action', actionType: settings[0].type },
+      references
+    ),
+    gridId,
+    steps: settings.map((step) => ({
+      ...getAction(step.type).createStep(references),
+      ...step,
+    })),
+  };
+  stores.input.getState().addItems(items);
+  return () => stores.commands.dropOnTile(tile, items);
+}
+
+export const SCENARIOS: Scenario[] = [
+  {
+    name: 'move of an original, a temporary copy and a shelf item',
+    async prepare(phone) {
+      addFile(phone, 'Receipts/a.txt', 'older');
+      return prepareDrop(
+        phone,
+        [createTransferStep(phone, 'move', 'Receipts')],
+        [
+          addFile(phone, 'Download/a.txt'),
+          addFile(phone, 'cache/b.txt'),
+          await addShelfFile(phone, 'c.txt'),
+        ]
+      );
+    },
+    taskCount: 1,
+    expected: ['Receipts: older', 'Receipts: a', 'Receipts: b', 'Receipts: c'],
+  },
+  {
+    name: 'move of a directory',
+    async prepare(phone) {
+      addFile(phone, 'Trips/a.txt');
+      addFile(phone, 'Trips/Rome/b.txt');
+      return prepareDrop(
+        phone,
+        [createTransferStep(phone, 'move', 'Archive')],
+        [phone.services.files.addDirectory('Trips')]
+      );
+    },
+    taskCount: 1,
+    expected: ['Archive/Trips: a', 'Archive/Trips/Rome: b'],
+  },
+  {
+    name: 'copy beside a move of the same name',
+    async prepare(phone) {
+      const drops = ['copy', 'move'].map((type) =>
+        prepareDrop(
+          phone,
+          [
+            {
+              ...createTransferStep(phone, type, 'Receipts'),
+              nameTemplate: 'May/{name}',
+            },
+          ],
+          [addFile(phone, `${type}/a.txt`, type)]
+        )
+      );
+      return () => Promise.all(drops.map((drop) => drop()));
+    },
+    taskCount: 2,
+    expected: ['copy: copy', 'Receipts/May: copy', 'Receipts/May: move'],
+  },
+  {
+    name: 'conversion beside the source and to the shelf',
+    async prepare(phone) {
+      await phone.stores.tiles
+        .getState()
+        .createTile(
+          phone.otherGridId,
+          phone.services.files.addDirectory('Pictures')
+        );
+      return prepareDrop(
+        phone,
+        [{ type: 'convertImage' }],
+        [addFile(phone, 'Pictures/a.jpg'), addFile(phone, 'cache/b.jpg')]
+      );
+    },
+    taskCount: 1,
+    expected: ['Pictures: a', 'Pictures: a as png', 'shelf: b as png'],
+  },
+  {
+    name: 'chain that resizes, hosts and shortens',
+    prepare: async (phone) =>
+      prepareDrop(
+        phone,
+        [
+          { type: 'resizeImage' },
+          { type: 'imageHost' },
+          { type: 'shortenUrl' },
+        ],
+        [await addShelfFile(phone, 'a.jpg')]
+      ),
+    taskCount: 1,
+    expected: ['shelf: a', 'server: a as jpeg', 'server: short link'],
+  },
+  {
+    name: 'chain that moves, zips and copies',
+    prepare: async (phone) =>
+      prepareDrop(
+        phone,
+        [
+          createTransferStep(phone, 'move', 'Receipts'),
+          { type: 'zip' },
+          createTransferStep(phone, 'copy', 'Archive'),
+        ],
+        [addFile(phone, 'Download/a.txt'), addFile(phone, 'Download/b.txt')]
+      ),
+    taskCount: 1,
+    expected: ['Receipts: a', 'Receipts: b', 'Archive: zip of a, b'],
+  },
+  {
+    name: 'uploads of one file to a bucket and by SFTP',
+    async prepare(phone) {
+      await addDestination(phone, 'cloud');
+      await addDestination(phone, 'sftp');
+      const file = addFile(phone, 'cache/a.txt');
+      const drops = ['cloudUpload', 'sftpUpload'].map((type) =>
+        prepareDrop(
+          phone,
+          [{ type, nameTemplate: '{time}-{random}' }],
+          [{ ...file }]
+        )
+      );
+      return () => Promise.all(drops.map((drop) => drop()));
+    },
+    taskCount: 2,
+    expected: ['server: a', 'server: a'],
+  },
+  {
+    name: 'drop on the shelf',
+    async prepare(phone) {
+      const items = [
+        addFile(phone, 'Download/a.txt'),
+        addFile(phone, 'cache/a.txt', 'b'),
+        { kind: 'text', text: 'note' },
+      ];
+      phone.stores.input.getState().addItems(items);
+      return ({ stores, gridId }) => stores.commands.dropOnShelf(gridId, items);
+    },
+    taskCount: 0,
+    expected: ['Download: a', 'shelf: a', 'shelf: b', 'shelf: note'],
+  },
+  {
+    name: 'deletion of a grid whose item moved to another shelf',
+    async prepare(phone) {
+      await addShelfFile(phone, 'a.txt');
+      await addShelfFile(phone, 'b.txt', phone.otherGridId);
+      const { shelfItemId } = await addShelfFile(phone, 'c.txt');
+      await phone.stores.shelf
+        .getState()
+        .moveItems([shelfItemId], phone.otherGridId);
+      return ({ stores, gridId }) => stores.grids.getState().deleteGrid(gridId);
+    },
+    taskCount: 0,
+    isRepeatable: true,
+    excludedInterference: 'moveShelfItems',
+    expected: ['shelf: b', 'shelf: c'],
+  },
+  {
+    name: 'deletion of a hosted image and of the history',
+    async prepare(phone) {
+      for (const name of ['a.jpg', 'b.jpg']) {
+        await prepareDrop(
+          phone,
+          [{ type: 'imageHost' }],
+          [addFile(phone, `cache/${name}`)]
+        )();
+        await phone.runUntilIdle();
+      }
+      const [latestTask] = phone.stores.history.getState().tasks;
+      return async ({ runtime: { history } }) => {
+        await history.deleteHostedResources(latestTask.id);
+        await history.clearEndedTasks({ keepDeletable: false });
+      };
+    },
+    taskCount: 0,
+    isRepeatable: true,
+    expected: ['server: a'],
+  },
+  {
+    name: 'creation and deletion of a destination',
+    prepare: async () => async (phone) => {
+      const { id } = await addDestination(phone, 'sftp');
+      await phone.stores.destinations.getState().deleteDestination(id);
+    },
+    taskCount: 0,
+    expected: [],
+  },
+];
