@@ -16,13 +16,15 @@ interface TaskCardProps {
 
 export function TaskCard({ task, status, actions, children }: TaskCardProps) {
   const { spacing } = useTheme();
-  const indent = useIsLargeText() ? 0 : ICON_SIZE + spacing.m;
+  // Enlarged text needs the width that the icon takes.
+  const isLargeText = useIsLargeText();
+  const indent = isLargeText ? 0 : ICON_SIZE + spacing.m;
   const tile = { ...task.appearance, steps: task.steps };
 
   return (
     <Card paddingVertical="none" marginBottom="s" testID="task">
       <ListRow
-        leading={<TileIcon tile={tile} size={ICON_SIZE} />}
+        leading={!isLargeText && <TileIcon tile={tile} size={ICON_SIZE} />}
         title={describeTaskTitle(task)}
         subtitle={status}
         actions={actions}

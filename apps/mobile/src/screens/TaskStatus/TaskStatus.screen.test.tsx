@@ -72,12 +72,15 @@ test('says that an upload waits for a connection', async () => {
 });
 
 test('offers Subscription for a task that the expiry locked', async () => {
-  const app = await renderTaskStatus(await queueUpload());
+  const app = await createTestApp({ isForeground: false });
+  const tile = await app.addTile({ type: 'nearbyShare' });
+  await app.submitItems(tile, [{ kind: 'text', text: 'Notes' }]);
+  const { getRouteName } = await renderTaskStatus(app);
   await act(() => app.services.billing.setStatus('expired'));
 
   await fireEvent.press(await screen.findByText('Subscribe…'));
 
-  expect(app.getRouteName()).toBe('Subscription');
+  expect(getRouteName()).toBe('Subscription');
 });
 
 test('offers the Destination Editor for a missing secret', async () => {

@@ -99,7 +99,7 @@ export function TileForm({ tile, isNew }: { tile: Tile; isNew: boolean }) {
       }
       footer={
         <>
-          {isSubmitted && errors.steps && (
+          {(isSubmitted || !isNew) && errors.steps && (
             <Notice tone="error" message={t('editor.invalid')} />
           )}
           <Button

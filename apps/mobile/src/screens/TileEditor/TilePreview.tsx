@@ -10,7 +10,13 @@ export function TilePreview({ draft }: { draft: TileDraft }) {
   const label = draft.label.trim();
 
   return (
-    <Box accessible alignItems="center" gap="xs" testID="tile-preview">
+    <Box
+      accessible
+      alignItems="center"
+      gap="xs"
+      paddingTop="xs"
+      testID="tile-preview"
+    >
       <TileIcon tile={draft} size={88} />
       <Box flexDirection="row" alignItems="center" gap="s" maxWidth="100%">
         <Text
