@@ -1,10 +1,13 @@
-import { act, render, waitFor } from '@testing-library/react-native';
+import { act, configure, render, waitFor } from '@testing-library/react-native';
 import { App } from '@tiledrop/mobile/src/app/App';
 import { navigationRef } from '@tiledrop/mobile/src/navigation/navigationRef';
 import type { RootStackParamList } from '@tiledrop/mobile/src/navigation/routes';
 
 import type { DeviceState } from '../fakes/deviceState';
 import { createTestApp } from './createTestApp';
+
+// Screens wait for real SQL and image work, which can exceed the default 1 s.
+configure({ asyncUtilTimeout: 10_000 });
 
 type TestApp = Awaited<ReturnType<typeof createTestApp>>;
 type Route = [name: keyof RootStackParamList, params?: object];

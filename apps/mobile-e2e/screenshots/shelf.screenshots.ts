@@ -114,6 +114,7 @@ test('share entry', async ({ page, launchApp, captureScreen }) => {
   await captureScreen('share-entry');
 
   await page.getByRole('radio', { name: 'Home' }).tap();
+  await expect(getShareEntry(page)).toContainText('No tile in this grid');
   await captureScreen('share-entry-no-tiles');
 });
 

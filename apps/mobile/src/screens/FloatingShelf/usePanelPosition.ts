@@ -1,8 +1,9 @@
 import { motion, useTheme } from '@tiledrop/ui';
-import type { LayoutChangeEvent } from 'react-native';
+import { useWindowDimensions, type LayoutChangeEvent } from 'react-native';
 import { usePanGesture } from 'react-native-gesture-handler';
 import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
 import {
+  clamp,
   useAnimatedStyle,
   useDerivedValue,
   useSharedValue,
@@ -17,6 +18,7 @@ import { constrainOffset } from './panelGeometry';
 
 /** Clears the Grid's shelf tile and input bar, which is the tallest footer. */
 const INITIAL_BOTTOM_OFFSET = 180;
+const MAX_FOOTER_FONT_SCALE = 1.4;
 
 /** Moves a panel that is laid out in the window's bottom right corner. */
 export function usePanelPosition() {
@@ -24,6 +26,9 @@ export function usePanelPosition() {
   const frame = useSafeAreaFrame();
   const { top, right, bottom, left } = useSafeAreaInsets();
   const { height: keyboardOffset } = useReanimatedKeyboardAnimation();
+  const { fontScale } = useWindowDimensions();
+  const initialBottom =
+    INITIAL_BOTTOM_OFFSET * clamp(fontScale, 1, MAX_FOOTER_FONT_SCALE);
   const areaWidth = frame.width - left - right - 2 * margin;
   const areaHeight = frame.height - top - bottom - 2 * margin;
 
@@ -31,7 +36,7 @@ export function usePanelPosition() {
   const dragStartOffset = useSharedValue({ right: 0, bottom: 0 });
   // The keyboard and a rotation leave these alone, so the panel returns.
   const requestedRight = useSharedValue(0);
-  const requestedBottom = useSharedValue(INITIAL_BOTTOM_OFFSET);
+  const requestedBottom = useSharedValue(initialBottom);
 
   const offset = useDerivedValue(() =>
     constrainOffset(
@@ -69,10 +74,7 @@ export function usePanelPosition() {
       panelSize.set({ width: layout.width, height: layout.height }),
     moveToEdge: (edge: 'top' | 'bottom') =>
       requestedBottom.set(
-        withSpring(
-          edge === 'top' ? areaHeight : INITIAL_BOTTOM_OFFSET,
-          motion.spring
-        )
+        withSpring(edge === 'top' ? areaHeight : initialBottom, motion.spring)
       ),
   };
 }
