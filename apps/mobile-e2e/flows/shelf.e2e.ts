@@ -209,7 +209,7 @@ test('scrolls a long shelf with a swipe on its rows', async ({
   await launchApp({ grids: [{ shelf }] });
   const sheet = await openShelf(page);
 
-  await touch.drag(sheet.getByText('Note 8'), sheet.getByText('Note 12'));
+  await touch.swipe(sheet.getByText('Note 8'), sheet.getByText('Note 12'));
 
   await expect(sheet.getByText('Note 12')).not.toBeInViewport();
 });

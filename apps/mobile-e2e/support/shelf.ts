@@ -16,7 +16,7 @@ export const getShareEntry = (page: Page) =>
 export async function openShelf(page: Page): Promise<Locator> {
   await getShelfTile(page).tap();
   const sheet = page.getByRole('dialog', { name: / shelf$/ });
-  await expect(sheet).toBeVisible();
+  await expect(sheet.getByRole('heading').first()).toBeInViewport();
   return sheet;
 }
 

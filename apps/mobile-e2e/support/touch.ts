@@ -81,6 +81,17 @@ export async function createTouch(page: Page) {
       await pressDown(target, { isLongPress: true });
       await release();
     },
+    /** Moves at once, so that a slow page cannot see a long press first. */
+    async swipe(source: Target, target: Target) {
+      const start = await resolvePoint(source);
+      const end = await resolvePoint(target);
+      position = start;
+      const pendingStart = dispatchTouch('touchStart');
+      position = { x: (start.x + end.x) / 2, y: (start.y + end.y) / 2 };
+      await Promise.all([pendingStart, dispatchTouch('touchMove')]);
+      await moveTo(end);
+      await release();
+    },
     async drag(
       source: Target,
       target: Target,
