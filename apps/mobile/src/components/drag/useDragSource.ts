@@ -43,7 +43,6 @@ interface DragSourceOptions {
   getPayload: () => DragPayload | Promise<DragPayload>;
   /** Use `longPress` in a vertical list, and `vertical` in a horizontal one. */
   activation: Activation;
-  isEnabled?: boolean;
   onStart?: () => void;
   testID?: string;
 }
@@ -68,7 +67,6 @@ function getDropPoint(target: Rect, { x, y }: Point): Point {
 export function useDragSource({
   getPayload,
   activation,
-  isEnabled = true,
   onStart,
   testID,
 }: DragSourceOptions) {
@@ -101,7 +99,6 @@ export function useDragSource({
 
   const gesture = usePanGesture(
     addActivation(activation, {
-      enabled: isEnabled,
       testID,
       onActivate: ({ absoluteX: x, absoluteY: y, handlerTag }) => {
         'worklet';

@@ -21,6 +21,9 @@ import {
 import { GridPage } from './GridPage';
 import type { GridLayout } from './useGridLayout';
 
+/** Allows for the rounding of a layout to whole pixels. */
+const WIDTH_TOLERANCE = 2;
+
 interface GridPagerProps {
   isEditing: boolean;
   layout: GridLayout;
@@ -60,7 +63,12 @@ export function GridPager(pageProps: GridPagerProps) {
   });
   useEffect(() => followActiveGrid(activeIndex), [activeIndex]);
 
-  function handleScroll({ contentOffset }: NativeScrollEvent) {
+  function handleScroll({
+    contentOffset,
+    layoutMeasurement,
+  }: NativeScrollEvent) {
+    // A rotation resizes the view, and moves its offset, before `pageWidth`.
+    if (Math.abs(layoutMeasurement.width - pageWidth) > WIDTH_TOLERANCE) return;
     invalidateDropLayout();
     const index = Math.round(contentOffset.x / pageWidth);
     const grid = grids[index];

@@ -1,4 +1,4 @@
-import { Button, ButtonRow } from '@tiledrop/ui';
+import { Button, ButtonRow, useIsLargeText } from '@tiledrop/ui';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,6 +12,8 @@ export function SourceButtons({ sources }: { sources: readonly ItemSource[] }) {
   const { t } = useTranslation();
   const addPickedItems = useInputStore((state) => state.addPickedItems);
   const runAction = useRunAction();
+  // Icons would wrap enlarged labels onto a row that the tiles need.
+  const hasIcons = !useIsLargeText();
   const [pendingSource, setPendingSource] = useState<ItemSource | null>(null);
 
   async function pickItems(source: ItemSource) {
@@ -28,7 +30,7 @@ export function SourceButtons({ sources }: { sources: readonly ItemSource[] }) {
           key={source}
           variant="tonal"
           size="medium"
-          icon={SOURCE_ICONS[source]}
+          icon={hasIcons ? SOURCE_ICONS[source] : undefined}
           label={t(`grid.sources.${source}`)}
           isLoading={source === pendingSource}
           onPress={() => pickItems(source)}
