@@ -1,5 +1,5 @@
 import { createTestApp } from '@tiledrop/dev/testing/createTestApp';
-import { runBefore } from '@tiledrop/dev/testing/operationHooks';
+import { killBefore, runBefore } from '@tiledrop/dev/testing/operationHooks';
 
 import { describeItemResult } from '../i18n/taskText';
 
@@ -54,6 +54,20 @@ test('moves an original whose grant cannot be persisted', async () => {
   await moveItems(source);
 
   expect(files.hasFile(source.uri)).toBe(false);
+});
+
+test('reports no move of an original whose grant ended with a kill', async () => {
+  const app = await createMoveFixture();
+  jest.spyOn(app.files, 'persistFileAccess').mockResolvedValue(false);
+  const killed = killBefore(app.services, 'files.writeChunk', 2);
+  const taskId = await app.submitItems(app.tile, [app.addFile()]);
+  await killed;
+
+  const { items } = await (await app.restart()).waitForTask(taskId);
+
+  expect(describeItemResult(items[0])).toBe(
+    'Copied: a.pdf (the original can no longer be reached)'
+  );
 });
 
 test('leaves a file that is already in the target', async () => {

@@ -17,6 +17,7 @@ const RESULTS: Record<DeletionExtent, Omit<StepResult, 'output'>> = {
   complete: { outcome: 'moved' },
   partial: { outcome: 'moved', notes: ['someFilesKept'] },
   none: { outcome: 'copied', notes: ['originalKept'] },
+  unknown: { outcome: 'copied', notes: ['originalUnreachable'] },
 };
 
 async function isAlreadyAtTarget(
@@ -59,7 +60,8 @@ async function deleteSource(
     return 'complete';
   }
   if (!(await isEntryReachable(files, source))) {
-    return isDirectCopy ? 'complete' : 'none';
+    // A deleted file and a grant that ended with a restart look alike.
+    return isDirectCopy && item.isRetained ? 'complete' : 'unknown';
   }
   if (copy.kind === 'file' && isDirectCopy && !isResumed) {
     // The digests have just matched, but a download can still be growing.

@@ -33,14 +33,12 @@ test.each([
 
 test('gives the exact size when keepAspect is off', async () => {
   const app = await createTestApp();
-  const preset = await app.stores.presets
-    .getState()
-    .savePreset(null, {
-      name: 'Banner',
-      width: '900',
-      height: '100',
-      keepAspect: false,
-    });
+  const preset = await app.stores.presets.getState().savePreset(null, {
+    name: 'Banner',
+    width: '900',
+    height: '100',
+    keepAspect: false,
+  });
 
   const { size } = await resizeFile(app, await app.addPhoto(), {
     presetId: preset.id,

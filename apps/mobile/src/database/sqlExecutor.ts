@@ -14,7 +14,7 @@ type ConnectionScope = <Result>(
   operation: (connection: SqlConnection) => Promise<Result>
 ) => Promise<Result>;
 
-export function rethrowSqlError(error: unknown): never {
+function rethrowSqlError(error: unknown): never {
   // The driver exposes SQLITE_FULL only through its message.
   throw String(error).includes('database or disk is full')
     ? new AppError('storageFull', { cause: error })

@@ -22,7 +22,11 @@ export type ItemOutcome =
   | 'uploaded';
 
 export type ItemNote =
-  'firstFrameOnly' | 'laterStepsSkipped' | 'originalKept' | 'someFilesKept';
+  | 'firstFrameOnly'
+  | 'laterStepsSkipped'
+  | 'originalKept'
+  | 'originalUnreachable'
+  | 'someFilesKept';
 
 /** Tracks one dropped item through the steps of its task. */
 export interface TaskItem {

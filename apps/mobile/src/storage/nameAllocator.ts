@@ -135,8 +135,6 @@ export function createNameAllocator(files: FileService) {
   };
 }
 
-export type NameAllocator = ReturnType<typeof createNameAllocator>;
-
 export async function isEntryEmpty(
   files: FileService,
   entry: DirectoryEntry

@@ -5,7 +5,7 @@ import { listDescendants } from './entryTree';
 import { isEntryEmpty } from './nameAllocator';
 
 /** States how much of a moved source was deleted. */
-export type DeletionExtent = 'complete' | 'partial' | 'none';
+export type DeletionExtent = 'complete' | 'partial' | 'none' | 'unknown';
 
 /** Lists the entry and all below it, each directory after its contents. */
 async function listEntries(

@@ -14,7 +14,7 @@ const MAX_TEXT_NAME_LENGTH = 40;
 export const SCRATCH_DIRECTORIES = ['archives', 'images', 'sharing'] as const;
 
 /** Runs `work` with the path of a new cache directory, then deletes that. */
-export async function withScratchDirectory<Result>(
+async function withScratchDirectory<Result>(
   { files, generateUuid }: Services,
   parentName: (typeof SCRATCH_DIRECTORIES)[number],
   work: (path: string[]) => Promise<Result>
