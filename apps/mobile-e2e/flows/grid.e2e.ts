@@ -51,7 +51,7 @@ test('a swipe across the tiles shows the next grid', async ({
   const tiles = ['A', 'B', 'C', 'D'].map((directory) => ({ directory }));
   await launchApp({ grids: [{ name: 'Work', tiles }, TWO_GRIDS[1]] });
 
-  await touch.drag(getButton(page, 'D'), getButton(page, 'A'));
+  await touch.swipe(getButton(page, 'D'), getButton(page, 'A'));
 
   await expect(getButton(page, 'Home, switch grid')).toBeVisible();
   await expect(getButton(page, 'Recipes')).toBeInViewport({ ratio: 1 });
