@@ -28,7 +28,7 @@ export interface SentShare {
   files: FileContent[];
 }
 
-export interface Launch {
+interface Launch {
   kind: 'app' | 'directory' | 'url' | 'file' | 'settings';
   /** A package name, a display path, a URL, a file name or a settings page. */
   target: string;
@@ -116,6 +116,16 @@ export function createDeviceStore(state: Partial<DeviceState>): DeviceStore {
 
 export function getStateAfterRestart(state: DeviceState): DeviceState {
   return { ...state, ...INITIAL_PROCESS_STATE };
+}
+
+export async function recordLaunch(
+  device: DeviceStore,
+  kind: Launch['kind'],
+  target: string
+): Promise<void> {
+  device.setState(({ launches }) => ({
+    launches: [...launches, { kind, target }],
+  }));
 }
 
 /** Returns an event source for the changes of one field. */

@@ -6,7 +6,7 @@ import type { BillingService } from '@tiledrop/mobile/src/services/billingServic
 import { ServiceError } from '@tiledrop/mobile/src/services/serviceError';
 
 import { waitForDelay } from './delay';
-import { type DeviceStore, observeField } from './deviceState';
+import { type DeviceStore, observeField, recordLaunch } from './deviceState';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 const SLOW_RESPONSE_MS = 4000;
@@ -86,11 +86,8 @@ export function createFakeBillingService(
         setStatus(isTrialAvailable() ? 'trial' : 'active');
       return purchaseOutcome;
     },
-    async openSubscriptionSettings() {
-      device.setState(({ launches }) => ({
-        launches: [...launches, { kind: 'settings', target: 'subscriptions' }],
-      }));
-    },
+    openSubscriptionSettings: () =>
+      recordLaunch(device, 'settings', 'subscriptions'),
     onChange: (listener) =>
       observeField(
         device,

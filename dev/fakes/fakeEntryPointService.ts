@@ -1,7 +1,7 @@
+import { createBufferedEmitter } from '@tiledrop/mobile/src/services/createBufferedEmitter';
 import type { EntryPointService } from '@tiledrop/mobile/src/services/entryPointService';
 
 import type { DeviceStore } from './deviceState';
-import { createBufferedEmitter } from './bufferedEmitter';
 
 interface FakeEntryPointService extends EntryPointService {
   /** Brings the app to the foreground and delivers `deepLink`. */

@@ -1,7 +1,7 @@
 import type { LauncherService } from '@tiledrop/mobile/src/services/launcherService';
 import { ServiceError } from '@tiledrop/mobile/src/services/serviceError';
 
-import type { Launch } from './deviceState';
+import { recordLaunch } from './deviceState';
 import type { FakeContext } from './fakeContext';
 import type { FakeShareService } from './fakeShareService';
 import { getEntry } from './files/fileUris';
@@ -31,12 +31,6 @@ export function createFakeLauncherService(
     }
   }
 
-  async function recordLaunch(kind: Launch['kind'], target: string) {
-    device.setState(({ launches }) => ({
-      launches: [...launches, { kind, target }],
-    }));
-  }
-
   return {
     listApps: async () =>
       listInstalledApps().map(({ appPackage, label }) => ({
@@ -47,7 +41,7 @@ export function createFakeLauncherService(
     getAppIconUri: async (appPackage) => findApp(appPackage)?.iconUri ?? null,
     async openApp(appPackage) {
       assertInstalled(appPackage);
-      await recordLaunch('app', appPackage);
+      await recordLaunch(device, 'app', appPackage);
     },
     async sendToApp(appPackage, payload) {
       assertInstalled(appPackage);
@@ -58,13 +52,16 @@ export function createFakeLauncherService(
     },
     async openDirectory(directoryUri) {
       const { path } = getEntry(disk, directoryUri, 'directory');
-      await recordLaunch('directory', path.slice(path.indexOf('/') + 1));
+      await recordLaunch(
+        device,
+        'directory',
+        path.slice(path.indexOf('/') + 1)
+      );
     },
-    openUrl: (url) => recordLaunch('url', url),
+    openUrl: (url) => recordLaunch(device, 'url', url),
     async previewFile(file) {
       getEntry(disk, file.uri, 'file');
-      await recordLaunch('file', file.name);
+      await recordLaunch(device, 'file', file.name);
     },
-    openSystemSettings: () => recordLaunch('settings', 'app'),
   };
 }

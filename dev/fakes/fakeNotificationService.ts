@@ -1,7 +1,7 @@
 import { createEmitter } from '@tiledrop/mobile/src/services/createEmitter';
 import type { NotificationService } from '@tiledrop/mobile/src/services/notificationService';
 
-import type { DeviceStore } from './deviceState';
+import { type DeviceStore, recordLaunch } from './deviceState';
 
 interface FakeNotificationService extends NotificationService {
   pressCancel(): void;
@@ -24,11 +24,7 @@ export function createFakeNotificationService(
       }
       return getPermission();
     },
-    async openSettings() {
-      device.setState(({ launches }) => ({
-        launches: [...launches, { kind: 'settings', target: 'notifications' }],
-      }));
-    },
+    openSettings: () => recordLaunch(device, 'settings', 'notifications'),
     async showProgress(progressNotification) {
       if (getPermission() === 'granted')
         device.setState({ progressNotification });

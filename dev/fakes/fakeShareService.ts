@@ -1,4 +1,5 @@
 import type { InputItem } from '@tiledrop/mobile/src/models/inputItem';
+import { createBufferedEmitter } from '@tiledrop/mobile/src/services/createBufferedEmitter';
 import type {
   IncomingItems,
   SharePayload,
@@ -6,7 +7,6 @@ import type {
 } from '@tiledrop/mobile/src/services/shareService';
 
 import type { SentShare } from './deviceState';
-import { createBufferedEmitter } from './bufferedEmitter';
 import type { FakeContext } from './fakeContext';
 import { getBaseName } from './files/fakeDisk';
 import { parseUri, readFile } from './files/fileUris';

@@ -30,7 +30,7 @@ function reportRefusal(error: unknown) {
   );
 }
 
-/** Keeps the simulated clipboard in step with the browser's. */
+/** Synchronises the simulated clipboard with the browser's. */
 export function connectBrowserClipboard(
   device: DeviceStore,
   clipboard: ClipboardService

@@ -6,10 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { usePresetStore } from '../hooks/storeHooks';
 import { describeError } from '../i18n/errorText';
 import type { ResizePreset } from '../models/preset';
-import {
-  createPresetFormValues,
-  presetDialogSchema,
-} from '../models/presetForm';
+import { createPresetFormValues, presetFormSchema } from '../models/presetForm';
 import { MAX_NAME_LENGTH } from '../models/validation';
 import { logUnexpectedError } from '../services/failures';
 import { ControlledTextField } from './ControlledTextField';
@@ -29,7 +26,7 @@ function PresetForm({ preset, onClose, onSaved }: PresetFormProps) {
   const isLargeText = useIsLargeText();
   const savePreset = usePresetStore((state) => state.savePreset);
   const { control, formState, handleSubmit, setError } = useForm({
-    resolver: zodResolver(presetDialogSchema),
+    resolver: zodResolver(presetFormSchema),
     defaultValues: createPresetFormValues(preset),
   });
 

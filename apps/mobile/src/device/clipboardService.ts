@@ -1,4 +1,4 @@
-import { format } from 'date-fns/format';
+import { lightFormat } from 'date-fns/lightFormat';
 import {
   getImageAsync,
   getStringAsync,
@@ -21,7 +21,7 @@ async function saveImage(dataUri: string): Promise<FileItem> {
   const file = new File(await resolvePlatformUri(uri));
   const base64 = dataUri.slice(dataUri.indexOf(',') + 1);
   await translateFileErrors(() => file.write(base64, { encoding: 'base64' }));
-  const name = `IMG_${format(Date.now(), 'yyyyMMdd_HHmmss')}.png`;
+  const name = `IMG_${lightFormat(Date.now(), 'yyyyMMdd_HHmmss')}.png`;
   return createFileItem({ uri, name, mimeType: 'image/png' }, 'temporaryCopy');
 }
 

@@ -1,7 +1,6 @@
 import { useCallback } from 'react';
 
-import { describeError } from '../i18n/errorText';
-import { logUnexpectedError } from '../services/failures';
+import { showErrorNotice } from '../stores/showErrorNotice';
 import { useRuntime } from './useRuntime';
 
 /**
@@ -9,18 +8,17 @@ import { useRuntime } from './useRuntime';
  * succeeded. A rejection is shown in a toast.
  */
 export function useRunAction() {
-  const { showNotice } = useRuntime();
+  const runtime = useRuntime();
   return useCallback(
     async (action: () => Promise<unknown>) => {
       try {
         await action();
         return true;
       } catch (error) {
-        logUnexpectedError(error);
-        showNotice({ tone: 'error', message: describeError(error) });
+        showErrorNotice(runtime, error);
         return false;
       }
     },
-    [showNotice]
+    [runtime]
   );
 }

@@ -1,10 +1,10 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { differenceInHours } from 'date-fns/differenceInHours';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
-import { format } from 'date-fns/format';
 
 import type { ShelfItem, ShelfSummary } from '../models/shelfItem';
 import { i18n } from '.';
+import { formatDate } from './formatDate';
 import { describeItemCount, formatBytes } from './itemText';
 
 const MAX_RELATIVE_HOURS = 12;
@@ -21,7 +21,7 @@ export function describeAge(timestamp: number, now = Date.now()): string {
     return i18n.t('shelf.age.hours', { count: hours });
   return days <= MAX_RELATIVE_DAYS
     ? i18n.t('shelf.age.days', { count: days })
-    : format(timestamp, 'd MMM yyyy');
+    : formatDate(timestamp);
 }
 
 /** Returns a text such as `212 KB · 1 hour ago`. */

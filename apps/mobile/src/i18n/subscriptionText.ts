@@ -5,6 +5,7 @@ import {
 } from '../models/entitlement';
 import type { SubscriptionOffer } from '../services/billingService';
 import { i18n } from '.';
+import { formatDate } from './formatDate';
 
 /** Returns a text such as `$2.99 a month`. */
 export function describePrice({
@@ -29,11 +30,7 @@ export function describeEntitlement(
   }
   if (status === 'active' && entitlement?.expiresAt) {
     return i18n.t('subscription.status.activeUntil', {
-      date: new Date(entitlement.expiresAt).toLocaleDateString('en-GB', {
-        day: 'numeric',
-        month: 'short',
-        year: 'numeric',
-      }),
+      date: formatDate(entitlement.expiresAt),
     });
   }
   return i18n.t(`subscription.status.${status}`);

@@ -37,7 +37,7 @@ export function getItemKey(item: InputItem): string {
 /** Returns a file's name, or the start of a text or URL on one line. */
 export function getItemName(item: InputItem): string {
   if (isFileSystemItem(item)) return item.name;
-  const text = item.kind === 'url' ? item.url : item.text;
+  const text = getItemText(item) ?? '';
   const start = text.trimStart().slice(0, 4 * MAX_ITEM_NAME_LENGTH);
   return truncateText(start.replace(/\s+/g, ' '), MAX_ITEM_NAME_LENGTH);
 }

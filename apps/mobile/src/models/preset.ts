@@ -13,15 +13,15 @@ const dimensionSchema = z
   );
 
 /** Takes the dimensions as numbers or as the text of a field. */
-export const presetFormSchema = z.object({
+export const presetSchema = z.object({
   name: nameSchema,
   width: dimensionSchema,
   height: dimensionSchema,
   keepAspect: z.boolean(),
 });
 
-export type PresetFormValues = z.input<typeof presetFormSchema>;
-export type ResizePreset = z.output<typeof presetFormSchema> & { id: string };
+export type PresetFormValues = z.input<typeof presetSchema>;
+export type ResizePreset = z.output<typeof presetSchema> & { id: string };
 
 export const DEFAULT_PRESET_SIZES: readonly Size[] = [
   { width: 800, height: 600 },

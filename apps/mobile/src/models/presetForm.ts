@@ -2,19 +2,19 @@ import { z } from 'zod';
 
 import {
   formatSize,
-  presetFormSchema,
+  presetSchema,
   type PresetFormValues,
   type ResizePreset,
 } from './preset';
 
 /** Validates the dialog's fields. A preset without a name takes its size. */
-export const presetDialogSchema = presetFormSchema
+export const presetFormSchema = presetSchema
   .extend({ name: z.string() })
   .transform((values): PresetFormValues => ({
     ...values,
     name: values.name.trim() || formatSize(values),
   }))
-  .pipe(presetFormSchema);
+  .pipe(presetSchema);
 
 export function hasCustomName(preset: ResizePreset): boolean {
   return preset.name !== formatSize(preset);

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { storedTileSchema } from '../actions/tileForm';
 import { destinationConfigSchema } from '../models/destination';
 import { AppError } from '../models/failure';
-import { presetFormSchema } from '../models/preset';
+import { presetSchema } from '../models/preset';
 import { nameSchema } from '../models/validation';
 
 export const BACKUP_FORMAT = 'tiledrop-backup';
@@ -23,7 +23,7 @@ const tileSchema = storedTileSchema.safeExtend({
 });
 
 export const backupSchema = headerSchema.extend({
-  presets: z.array(presetFormSchema.and(idSchema)),
+  presets: z.array(presetSchema.and(idSchema)),
   destinations: z.array(destinationConfigSchema.and(idSchema)),
   grids: z.array(z.object({ name: nameSchema, tiles: z.array(tileSchema) })),
 });

@@ -1,5 +1,8 @@
 import type { Subscribe } from './events';
 
+// Launchers show four, and Android throws past a limit that varies by device.
+export const MAX_LAUNCHER_SHORTCUT_COUNT = 4;
+
 export interface LauncherShortcut {
   kind: 'shelf' | 'grid' | 'tile';
   title: string;

@@ -25,5 +25,4 @@ export interface LauncherService {
   openDirectory(directoryUri: string): Promise<void>;
   openUrl(url: string): Promise<void>;
   previewFile(file: FileItem): Promise<void>;
-  openSystemSettings(): Promise<void>;
 }

@@ -77,7 +77,7 @@ async function expectInvariants({ stores, files, listShelf }) {
 
 afterEach(() => jest.useRealTimers());
 
-test('keeps positions contiguous and shelf rows in step with their files', async () => {
+test('keeps the invariants through random grid, tile and shelf operations', async () => {
   jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] });
   const schedule = fc.array(fc.tuple(fc.nat(999), fc.nat(9), fc.nat(9)), {
     minLength: 30,

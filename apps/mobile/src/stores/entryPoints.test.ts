@@ -1,4 +1,4 @@
-import { createTestApp, waitUntil } from '@tiledrop/dev/testing/createTestApp';
+import { createTestApp } from '@tiledrop/dev/testing/createTestApp';
 
 test('selects the grid of a deep link', async () => {
   const { services, stores } = await createTestApp();
@@ -43,20 +43,4 @@ test('offers the shelf, recent tiles and grids as launcher shortcuts', async () 
   expect(device.getState().launcherShortcuts.map(({ title }) => title)).toEqual(
     ['Shelf', 'Zip', 'Grid 1']
   );
-});
-
-test('shows a floating shelf as a bubble when the app leaves the front', async () => {
-  const { device, stores, gridId } = await createTestApp({
-    hasOverlayPermission: true,
-  });
-  await stores.commands.dropOnShelf(gridId, [{ kind: 'text', text: 'note' }]);
-  await stores.floatingShelf.getState().setShelfFloating(true);
-
-  device.setState({ isForeground: false });
-
-  await waitUntil(() => device.getState().overlayBubble);
-  expect(device.getState().overlayBubble).toMatchObject({
-    itemCount: 1,
-    deepLink: 'tiledrop://shelf',
-  });
 });

@@ -8,7 +8,7 @@ import { logUnexpectedError } from '../services/failures';
 import type { SettingsStore } from './settingsStore';
 import type { ShelfStore } from './shelfStore';
 
-/** Changes `isShelfFloating` of the settings, and keeps the bubble in step. */
+/** Changes `isShelfFloating` of the settings, and synchronises the bubble. */
 export interface FloatingShelfState {
   /** True once, after the first pop-out on a system that offers a bubble. */
   isOverlayHintVisible: boolean;
@@ -28,7 +28,7 @@ export function createFloatingShelfStore(
 
   async function updateBubble() {
     const { isShelfFloating, activeGridId } = settings.getState();
-    // In front, the app shows its own panel.
+    // In the foreground, the app shows its own panel.
     const isVisible =
       isShelfFloating &&
       !lifecycle.isForeground() &&

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import {
-  presetFormSchema,
+  presetSchema,
   type PresetFormValues,
   type ResizePreset,
 } from '../models/preset';
@@ -29,7 +29,7 @@ export function createPresetStore({ database, services }: Runtime) {
 
     async savePreset(id, values) {
       const preset = {
-        ...presetFormSchema.parse(values),
+        ...presetSchema.parse(values),
         id: id ?? services.generateUuid(),
       };
       await database.presets.savePreset(preset);

@@ -51,7 +51,7 @@ async function resumeShelfCopies(runtime: Runtime, stores: DataStores) {
   stores.input.getState().addItems(readableCopies.map(({ source }) => source));
   runtime.showNotice({
     tone: 'error',
-    message: i18n.t('notifications.stashInterrupted', {
+    message: i18n.t('notifications.shelfCopyInterrupted', {
       count: failedCopies.length,
       name: failedCopies[0]?.source.name,
     }),

@@ -2,7 +2,6 @@ import type { ItemSource } from '../actions/chain';
 import { buildShortenDraft, listTileSources } from '../actions/tileDefaults';
 import { findSetupProblem, getTileStatus } from '../actions/tileStatus';
 import { i18n } from '../i18n';
-import { describeError } from '../i18n/errorText';
 import { isFeatureLocked, type Feature } from '../models/entitlement';
 import { AppError } from '../models/failure';
 import type { InputItem } from '../models/inputItem';
@@ -22,8 +21,8 @@ import {
   type TileDraft,
 } from '../models/tile';
 import type { Runtime } from '../runtime/createRuntime';
-import { logUnexpectedError } from '../services/failures';
 import type { DataStores } from './dataStores';
+import { showErrorNotice } from './showErrorNotice';
 
 /**
  * Creates what a tap, a drop or a key press does. A command resolves to whether
@@ -35,27 +34,26 @@ export function createTileCommands(runtime: Runtime, stores: DataStores) {
   const { input, tiles } = stores;
   const { requestNavigation } = stores.navigation.getState();
   // A second tap can arrive before the first has taken the items.
-  const itemsInTransit = new Set<InputItem>();
+  const pendingItems = new Set<InputItem>();
 
   function reportErrors<Parameters extends unknown[]>(
     command: (...parameters: Parameters) => Promise<boolean>
   ) {
     return (...parameters: Parameters) =>
       command(...parameters).catch((error: unknown) => {
-        logUnexpectedError(error);
-        showNotice({ tone: 'error', message: describeError(error) });
+        showErrorNotice(runtime, error);
         return false;
       });
   }
 
-  async function handOverOnce(
+  async function runDropOnce(
     [firstItem]: readonly InputItem[],
-    handOver: () => Promise<boolean>
+    runDrop: () => Promise<boolean>
   ) {
-    if (!firstItem) return handOver();
-    if (itemsInTransit.has(firstItem)) return false;
-    itemsInTransit.add(firstItem);
-    return handOver().finally(() => itemsInTransit.delete(firstItem));
+    if (!firstItem) return runDrop();
+    if (pendingItems.has(firstItem)) return false;
+    pendingItems.add(firstItem);
+    return runDrop().finally(() => pendingItems.delete(firstItem));
   }
 
   function requireFeature(feature: Feature): boolean {
@@ -88,7 +86,7 @@ export function createTileCommands(runtime: Runtime, stores: DataStores) {
   }
 
   const submitItems = (tile: TileDraft, items: readonly InputItem[]) =>
-    handOverOnce(items, async () => {
+    runDropOnce(items, async () => {
       const result = await runtime.submitItems(tile, items);
       if (result.type === 'rejected') throw new AppError(result.failure);
       if (result.type === 'locked')
@@ -129,7 +127,7 @@ export function createTileCommands(runtime: Runtime, stores: DataStores) {
   }
 
   const dropOnShelf = (gridId: string, items: readonly InputItem[]) =>
-    handOverOnce(items, async () => {
+    runDropOnce(items, async () => {
       const { addShelfItems, moveItems } = stores.shelf.getState();
       const shelfItemIds = items.flatMap((item) => getShelfItemId(item) ?? []);
       if (shelfItemIds.length === items.length) {
@@ -143,7 +141,7 @@ export function createTileCommands(runtime: Runtime, stores: DataStores) {
       const count = addedItems.length;
       showNotice({
         tone: 'success',
-        message: i18n.t('notifications.itemsStashed', { count }),
+        message: i18n.t('notifications.addedToShelf', { count }),
       });
       return true;
     });

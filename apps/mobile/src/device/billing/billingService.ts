@@ -16,6 +16,7 @@ import type {
   BillingService,
   PurchaseOutcome,
 } from '../../services/billingService';
+import { createEmitter } from '../../services/createEmitter';
 import { ServiceError } from '../../services/serviceError';
 import { getErrorCode } from '../getErrorCode';
 import { appStore } from './appStore';
@@ -52,7 +53,7 @@ async function purchaseSubscription(): Promise<PurchaseOutcome> {
 
 /** Creates the service, which connects to the store on its first call. */
 export function createBillingService(): BillingService {
-  const listeners = new Set<(entitlement: StoreEntitlement) => void>();
+  const changes = createEmitter<StoreEntitlement>();
   let connection: Promise<boolean> | null = null;
 
   async function callStore<Result>(
@@ -76,8 +77,7 @@ export function createBillingService(): BillingService {
     if (Platform.OS === 'ios') {
       await finishTransaction({ purchase }).catch(console.error);
     }
-    const entitlement = await callStore(store.getEntitlement);
-    listeners.forEach((listener) => listener(entitlement));
+    changes.emit(await callStore(store.getEntitlement));
   }
 
   purchaseUpdatedListener((purchase) => {
@@ -100,9 +100,6 @@ export function createBillingService(): BillingService {
           packageNameAndroid: applicationId,
         })
       ),
-    onChange(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    onChange: changes.subscribe,
   };
 }

@@ -1,12 +1,12 @@
 import { setItems } from 'expo-quick-actions';
 import { Platform } from 'react-native';
 
-import type { EntryPointService } from '../../services/entryPointService';
-import { createBufferedEvent } from '../createBufferedEvent';
+import { createBufferedEmitter } from '../../services/createBufferedEmitter';
+import {
+  MAX_LAUNCHER_SHORTCUT_COUNT,
+  type EntryPointService,
+} from '../../services/entryPointService';
 import { watchDeepLinks } from './deepLinkSources';
-
-// Launchers show four, and Android throws past a limit that varies by device.
-const MAX_SHORTCUT_COUNT = 4;
 
 const IOS_SHORTCUT_ICONS = {
   shelf: 'symbol:tray.full',
@@ -15,7 +15,7 @@ const IOS_SHORTCUT_ICONS = {
 };
 
 export function createEntryPointService(): EntryPointService {
-  const deepLinks = createBufferedEvent<string>();
+  const deepLinks = createBufferedEmitter<string>();
   watchDeepLinks(deepLinks.emit);
 
   return {
@@ -24,7 +24,7 @@ export function createEntryPointService(): EntryPointService {
     setLauncherShortcuts: (shortcuts) =>
       setItems(
         shortcuts
-          .slice(0, MAX_SHORTCUT_COUNT)
+          .slice(0, MAX_LAUNCHER_SHORTCUT_COUNT)
           .map(({ kind, title, deepLink }) => ({
             id: deepLink,
             title,

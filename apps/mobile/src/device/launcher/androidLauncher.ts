@@ -34,10 +34,7 @@ function findCommonMimeType(mimeTypes: readonly string[]): string {
 export const androidLauncher: PlatformLauncher = {
   async listApps() {
     const apps = await getAppsModule().listApps();
-    const collator = new Intl.Collator();
-    return apps
-      .filter(({ appPackage }) => appPackage !== applicationId)
-      .sort((first, second) => collator.compare(first.label, second.label));
+    return apps.filter(({ appPackage }) => appPackage !== applicationId);
   },
 
   async isAppInstalled(appPackage) {

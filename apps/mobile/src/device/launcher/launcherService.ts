@@ -1,5 +1,5 @@
 import { File } from 'expo-file-system';
-import { Linking, Platform } from 'react-native';
+import { Platform } from 'react-native';
 
 import type { FileItem } from '../../models/inputItem';
 import type { LauncherService } from '../../services/launcherService';
@@ -32,6 +32,5 @@ export function createLauncherService(): LauncherService {
     ...(Platform.OS === 'android' ? androidLauncher : iosLauncher),
     openUrl,
     previewFile: (file) => translateFileErrors(() => previewFile(file)),
-    openSystemSettings: () => Linking.openSettings(),
   };
 }

@@ -3,10 +3,7 @@ import { Linking } from 'react-native';
 import type { LauncherService } from '../../services/launcherService';
 import { ServiceError } from '../../services/serviceError';
 
-export type PlatformLauncher = Omit<
-  LauncherService,
-  'openUrl' | 'previewFile' | 'openSystemSettings'
->;
+export type PlatformLauncher = Omit<LauncherService, 'openUrl' | 'previewFile'>;
 
 export async function openUrl(url: string): Promise<void> {
   try {

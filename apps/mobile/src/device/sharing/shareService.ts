@@ -1,11 +1,11 @@
+import { createBufferedEmitter } from '../../services/createBufferedEmitter';
 import type { IncomingItems, ShareService } from '../../services/shareService';
-import { createBufferedEvent } from '../createBufferedEvent';
 import { onShortenRequested } from '../entryPoints/onShortenRequested';
 import { openShareSheet } from './openShareSheet';
 import { receiveShares } from './receiveShares';
 
 export function createShareService(): ShareService {
-  const shareReceived = createBufferedEvent<IncomingItems>();
+  const shareReceived = createBufferedEmitter<IncomingItems>();
   receiveShares(shareReceived.emit);
   return {
     openShareSheet,

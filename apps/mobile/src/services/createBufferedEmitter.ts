@@ -1,12 +1,7 @@
-import type { Subscribe } from '../services/events';
+import type { Emitter } from './createEmitter';
 
-export interface BufferedEvent<Value> {
-  emit: (value: Value) => void;
-  subscribe: Subscribe<Value>;
-}
-
-/** Creates an event that holds its values until it has a listener. */
-export function createBufferedEvent<Value>(): BufferedEvent<Value> {
+/** Creates an emitter that holds its values until it has a listener. */
+export function createBufferedEmitter<Value>(): Emitter<Value> {
   const listeners = new Set<(value: Value) => void>();
   const pendingValues: Value[] = [];
 

@@ -1,25 +1,25 @@
-import { createBufferedEvent } from './createBufferedEvent';
+import { createBufferedEmitter } from './createBufferedEmitter';
 
 test('delivers an early value only to the first listener', () => {
-  const event = createBufferedEvent();
+  const emitter = createBufferedEmitter();
   const [firstListener, secondListener] = [jest.fn(), jest.fn()];
-  event.emit('early');
+  emitter.emit('early');
 
-  event.subscribe(firstListener);
-  event.subscribe(secondListener);
+  emitter.subscribe(firstListener);
+  emitter.subscribe(secondListener);
 
   expect(firstListener.mock.calls).toEqual([['early']]);
   expect(secondListener).not.toHaveBeenCalled();
 });
 
 test('holds a value that arrives between two listeners', () => {
-  const event = createBufferedEvent();
+  const emitter = createBufferedEmitter();
   const listener = jest.fn();
-  const unsubscribe = event.subscribe(jest.fn());
+  const unsubscribe = emitter.subscribe(jest.fn());
   unsubscribe();
-  event.emit('between');
+  emitter.emit('between');
 
-  event.subscribe(listener);
+  emitter.subscribe(listener);
 
   expect(listener.mock.calls).toEqual([['between']]);
 });
