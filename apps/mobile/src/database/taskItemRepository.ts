@@ -28,6 +28,14 @@ export function createTaskItemRepository({ execute, queryRows }: SqlExecutor) {
         JSON.stringify(taskIds)
       ),
 
+    /** Lists the unfinished items, and all of a task that stored no result. */
+    listUnreleasedItems: (taskIds: readonly string[]) =>
+      queryItems(
+        `task_id IN ${JSON_LIST} AND (is_unfinished = 1
+           OR (SELECT result FROM tasks WHERE tasks.id = task_id) = 'null')`,
+        JSON.stringify(taskIds)
+      ),
+
     hasUnfinishedItems: (taskId: string) =>
       hasUnfinishedItem('task_id = ?', [taskId]),
 

@@ -108,7 +108,7 @@ export function createTaskHistory(dependencies: ActionDependencies) {
           keepDeletable ? resources.map(({ taskId }) => taskId) : []
         );
         const taskIds = endedIds.filter((id) => !keptIds.has(id));
-        const items = await transaction.taskItems.listUnfinishedItems(taskIds);
+        const items = await transaction.taskItems.listUnreleasedItems(taskIds);
         await transaction.tasks.deleteTasks(taskIds);
         await transaction.pendingReleases.insertReleases(
           listReleases(items, keepDeletable ? [] : resources)
