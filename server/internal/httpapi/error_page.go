@@ -26,9 +26,7 @@ func writeErrorPage(c *gin.Context, err error) {
 			"This link or image was deleted, or its address is mistyped. Check the address, or ask the person who sent it for a new one.")
 		return
 	}
-	if c.Request.Context().Err() == nil {
-		_ = c.Error(err)
-	}
+	recordError(c, err)
 	setRetryAfter(c, busyRetryDelay)
 	renderPage(c, http.StatusServiceUnavailable, "Back in a moment",
 		"Tiledrop can’t open this link right now. Wait a few seconds, then reload the page.")

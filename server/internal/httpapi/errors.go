@@ -31,15 +31,15 @@ func writeErrorBody(c *gin.Context, status int, body api.Error) {
 	c.Abort()
 }
 
-// writeUnexpectedError ends the request with a status that the app retries.
-// It logs err, which must hold no secret, target URL or file name.
+// writeUnexpectedError logs err and ends the request with a status that the app
+// retries.
 func writeUnexpectedError(c *gin.Context, err error) {
 	if errors.Is(err, errBodyInterrupted) || c.Request.Context().Err() != nil {
 		setRetryAfter(c, time.Second)
 		writeError(c, http.StatusServiceUnavailable, api.ErrorCodeUploadInterrupted, "The upload was interrupted. Check your connection and try again.")
 		return
 	}
-	_ = c.Error(err)
+	recordError(c, err)
 	writeError(c, http.StatusInternalServerError, api.ErrorCodeInternalError, "Something went wrong on the server. Try again in a moment.")
 }
 

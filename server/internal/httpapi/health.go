@@ -21,7 +21,7 @@ func (h *handlers) GetHealth(c *gin.Context) {
 	ctx, cancel := context.WithTimeout(c.Request.Context(), healthTimeout)
 	defer cancel()
 	if err := h.Database.Ping(ctx); err != nil {
-		_ = c.Error(err)
+		recordError(c, err)
 		setRetryAfter(c, busyRetryDelay)
 		writeError(c, http.StatusServiceUnavailable, api.ErrorCodeUnavailable, "The server cannot reach its database.")
 		return

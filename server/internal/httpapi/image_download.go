@@ -32,7 +32,7 @@ func (h *handlers) GetImage(c *gin.Context, name string) {
 	case reader.err == nil:
 	case c.Writer.Written():
 		// The client notices that the body is shorter than Content-Length.
-		_ = c.Error(reader.err)
+		recordError(c, reader.err)
 	default:
 		for _, header := range []string{"Content-Length", "Content-Range", "Content-Type", "ETag"} {
 			c.Writer.Header().Del(header)

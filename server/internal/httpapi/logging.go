@@ -9,13 +9,25 @@ import (
 	"github.com/gin-gonic/gin"
 )
 
+type recordedErrorKey struct{}
+
+// recordError adds err to the request's log line, unless the client has left.
+// err must hold no secret, target URL or file name. c.Errors is never logged,
+// because Gin adds failed writes to it, which name the client address.
+func recordError(c *gin.Context, err error) {
+	if c.Request.Context().Err() == nil {
+		c.Set(recordedErrorKey{}, err.Error())
+	}
+}
+
 // logRequests logs writes and failures. It records the route pattern, because
 // the path, the headers and the client address are private.
 func logRequests(logger *slog.Logger) gin.HandlerFunc {
 	return func(c *gin.Context) {
 		startTime := time.Now()
 		c.Next()
-		if len(c.Errors) == 0 && !isWriteRequest(c.Request) {
+		errorText := c.GetString(recordedErrorKey{})
+		if errorText == "" && !isWriteRequest(c.Request) {
 			return
 		}
 		level := slog.LevelInfo
@@ -25,9 +37,9 @@ func logRequests(logger *slog.Logger) gin.HandlerFunc {
 			slog.Int("status", c.Writer.Status()),
 			slog.Duration("duration", time.Since(startTime)),
 		}
-		if err := c.Errors.Last(); err != nil {
+		if errorText != "" {
 			level = slog.LevelError
-			attributes = append(attributes, slog.String("error", err.Error()))
+			attributes = append(attributes, slog.String("error", errorText))
 		}
 		logger.LogAttrs(c.Request.Context(), level, "request", attributes...)
 	}

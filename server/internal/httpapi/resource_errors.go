@@ -48,7 +48,7 @@ func writeResourceError(c *gin.Context, err error) {
 			continue
 		}
 		if response.status >= http.StatusInternalServerError {
-			_ = c.Error(err)
+			recordError(c, err)
 		}
 		writeError(c, response.status, response.code, response.message)
 		return
