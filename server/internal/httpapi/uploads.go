@@ -42,7 +42,7 @@ func (h *handlers) relayRequest(
 		setRetryAfter(c, delay)
 		return &relay.Error{
 			Code:    api.ErrorCodeTooManyFailedLogins,
-			Message: "Too many logins were refused. Check the destination's password or key, and try again in a minute.",
+			Message: "Too many logins were refused. Check the destination's password or key, and try again in a few minutes.",
 		}
 	}
 	destination, err := parseDestination(c.GetHeader("Authorization"))
@@ -100,7 +100,7 @@ func (h *handlers) writeRelayError(c *gin.Context, err error) {
 		return
 	}
 	if relayError.Code == api.ErrorCodeAuthenticationFailed || relayError.Code == api.ErrorCodePassphraseIncorrect {
-		h.failedLogins.TakeTokens(getClientID(c), 1)
+		h.failedLogins.ForceTakeTokens(getClientID(c), 1)
 	}
 
 	status := getRelayStatus(relayError.Code)

@@ -39,6 +39,12 @@ func (l *Limiter) TakeTokens(clientID string, count int) (retryAfter time.Durati
 	return l.GetDelay(clientID, count), false
 }
 
+// ForceTakeTokens removes count tokens from the bucket of clientID, even if that
+// leaves a negative number. It charges for work that has already been done.
+func (l *Limiter) ForceTakeTokens(clientID string, count int) {
+	l.getBucket(clientID).ReserveN(l.now(), count)
+}
+
 // GetDelay returns the time until the bucket of clientID holds count tokens,
 // which is zero if it does now. It removes none.
 func (l *Limiter) GetDelay(clientID string, count int) time.Duration {
