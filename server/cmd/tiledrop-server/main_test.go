@@ -19,13 +19,14 @@ func runWithSettingsOf(t *testing.T, server *apptest.Server, arguments ...string
 	return runCommand(t.Context(), arguments, environment, io.Discard)
 }
 
-func TestRemoveDeletesLinkByURL(t *testing.T) {
+func TestRemoveDeletesCachedLinkByURL(t *testing.T) {
 	server := apptest.StartServer(t, nil)
 	link := server.CreateLink(t, "https://example.org")
+	require.Equal(t, http.StatusFound, server.FollowLink(link).Status)
 
 	require.NoError(t, runWithSettingsOf(t, server, "remove", link.Short+"?source=report"))
 
-	assert.Equal(t, http.StatusNotFound, server.FollowLink(link).Status)
+	server.WaitForStatus(t, "/"+link.Code, http.StatusNotFound)
 }
 
 func TestRemoveDeletesImageByURL(t *testing.T) {

@@ -28,11 +28,13 @@ func Run(ctx context.Context, listener *net.TCPListener, pool *pgxpool.Pool, set
 	defer relayService.Close()
 	linkStore := postgres.NewLinkStore(pool)
 	defer linkStore.Close()
+	cachedLinkStore := links.NewCachedStore(linkStore)
+	defer cachedLinkStore.Close()
 
 	router, err := httpapi.NewRouter(settings, httpapi.Dependencies{
 		Logger:   logger,
 		Database: pool,
-		Links:    links.NewService(linkStore),
+		Links:    links.NewService(cachedLinkStore),
 		Images:   newImageService(pool, settings),
 		Relay:    relayService,
 	})

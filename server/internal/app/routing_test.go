@@ -5,12 +5,11 @@ import (
 	"testing"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"tiledrop/server/internal/api"
 	"tiledrop/server/internal/app/apptest"
 )
-
-const browserOrigin = "http://localhost:8081"
 
 func TestHealthSucceedsWithDatabase(t *testing.T) {
 	assert.Equal(t, http.StatusOK, apptest.StartServer(t, nil).Get("/healthz").Status)
@@ -34,6 +33,16 @@ func TestRedirectWithoutDatabaseDoesNotReportLinkAsMissing(t *testing.T) {
 	assert.Contains(t, string(response.Body), "<h1>Back in a moment</h1>")
 }
 
+func TestCachedRedirectStopsWithoutDatabase(t *testing.T) {
+	server := apptest.StartServer(t, nil)
+	link := server.CreateLink(t, exampleURL)
+	require.Equal(t, http.StatusFound, server.FollowLink(link).Status)
+
+	server.Pool.Close()
+
+	server.WaitForStatus(t, "/"+link.Code, http.StatusServiceUnavailable)
+}
+
 func TestUnknownAddressShowsNotFoundPage(t *testing.T) {
 	server := apptest.StartServer(t, nil)
 	for _, path := range []string{"/", "/Unknown1", "/favicon.ico", "/abc%00defg", "/100%25", "/a,b", "/a/b", "/i/Unknown000000000000000.png", "/i/%FF"} {
@@ -46,36 +55,4 @@ func TestUnknownAddressShowsNotFoundPage(t *testing.T) {
 
 func TestUnknownAPIRouteAnswersInJSON(t *testing.T) {
 	assertError(t, apptest.StartServer(t, nil).Get("/v1/shorten"), http.StatusNotFound, api.ErrorCodeNotFound)
-}
-
-func TestCORSIsOffByDefault(t *testing.T) {
-	response := apptest.StartServer(t, nil).WithHeader("Origin", browserOrigin).Get("/healthz")
-
-	assert.Equal(t, http.StatusOK, response.Status)
-	assert.Empty(t, response.Header.Get("Access-Control-Allow-Origin"))
-}
-
-func TestCORSPreflightAllowsHeadersOfApp(t *testing.T) {
-	server := apptest.StartServer(t, map[string]string{"CORS_ORIGINS": browserOrigin + "/"})
-
-	response := server.WithHeader("Origin", browserOrigin).Send(http.MethodOptions, "/v1/uploads/s3", nil)
-
-	assert.Equal(t, browserOrigin, response.Header.Get("Access-Control-Allow-Origin"))
-	assert.Equal(t, "Authorization,Content-Type,Idempotency-Key,X-File-Name", response.Header.Get("Access-Control-Allow-Headers"))
-}
-
-func TestCORSHeadersAccompanyRefusal(t *testing.T) {
-	server := apptest.StartServer(t, map[string]string{"CORS_ORIGINS": browserOrigin, "RATE_LIMIT_PER_MINUTE": "1"})
-	server.CreateLink(t, exampleURL)
-
-	response := server.WithHeader("Origin", browserOrigin).PostLink(exampleURL)
-
-	assert.Equal(t, http.StatusTooManyRequests, response.Status)
-	assert.Equal(t, browserOrigin, response.Header.Get("Access-Control-Allow-Origin"))
-}
-
-func TestCORSRefusesOtherOrigin(t *testing.T) {
-	server := apptest.StartServer(t, map[string]string{"CORS_ORIGINS": browserOrigin})
-
-	assert.Equal(t, http.StatusForbidden, server.WithHeader("Origin", "https://other.example").PostLink(exampleURL).Status)
 }

@@ -49,8 +49,7 @@ func (s *Service) OpenImage(ctx context.Context, fileName string) (Image, io.Rea
 
 func (s *Service) getChunk(ctx context.Context, image Image, index int64) ([]byte, error) {
 	loader := otter.LoaderFunc[chunkKey, []byte](func(ctx context.Context, _ chunkKey) ([]byte, error) {
-		// Concurrent readers share one load, so the first must not cancel it.
-		ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), chunkLoadTimeout)
+		ctx, cancel := context.WithTimeout(ctx, chunkLoadTimeout)
 		defer cancel()
 		return s.loadChunk(ctx, image, index)
 	})

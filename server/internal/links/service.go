@@ -4,6 +4,7 @@ package links
 import (
 	"context"
 	"fmt"
+	"time"
 
 	"tiledrop/server/internal/resource"
 )
@@ -31,6 +32,8 @@ type Store interface {
 	// FindDeleteTokenDigest also finds a deleted link.
 	FindDeleteTokenDigest(ctx context.Context, code string) ([]byte, error)
 	DeleteLink(ctx context.Context, code string) error
+	// ListDeletedCodes returns the codes of the links deleted within maxAge.
+	ListDeletedCodes(ctx context.Context, maxAge time.Duration) ([]string, error)
 }
 
 // Service creates, resolves and deletes links.

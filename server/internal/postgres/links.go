@@ -3,8 +3,7 @@ package postgres
 import (
 	"bytes"
 	"context"
-	"errors"
-	"fmt"
+	"time"
 
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgtype"
@@ -100,22 +99,16 @@ func (s *LinkStore) FindDeleteTokenDigest(ctx context.Context, code string) ([]b
 
 // DeleteLink erases the target of a link and keeps its code reserved.
 func (s *LinkStore) DeleteLink(ctx context.Context, code string) error {
-	result, err := s.pool.Exec(ctx, `UPDATE links SET target_url = NULL WHERE code = $1`, code)
+	result, err := s.pool.Exec(ctx, `UPDATE links SET target_url = NULL, deleted_at = clock_timestamp() WHERE code = $1`, code)
 	if err == nil && result.RowsAffected() == 0 {
 		return resource.ErrNotFound
 	}
 	return wrapQueryError("delete link", err)
 }
 
-// wrapQueryError leaves out codes and IDs: errors are logged, and whoever reads
-// a code can follow it.
-func wrapQueryError(operation string, err error) error {
-	switch {
-	case err == nil:
-		return nil
-	case errors.Is(err, pgx.ErrNoRows):
-		return resource.ErrNotFound
-	default:
-		return fmt.Errorf("%s: %w", operation, err)
-	}
+// ListDeletedCodes returns the codes of the links deleted within maxAge.
+func (s *LinkStore) ListDeletedCodes(ctx context.Context, maxAge time.Duration) ([]string, error) {
+	rows, _ := s.pool.Query(ctx, `SELECT code FROM links WHERE deleted_at > now() - $1::interval`, maxAge)
+	codes, err := pgx.CollectRows(rows, pgx.RowTo[string])
+	return codes, wrapQueryError("select deleted links", err)
 }

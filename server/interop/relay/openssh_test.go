@@ -10,7 +10,6 @@ import (
 	"slices"
 	"strings"
 	"testing"
-	"time"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -142,8 +141,8 @@ func TestOpenSSHHasOneFileAfterServerIsKilledAndUploadIsRetried(t *testing.T) {
 
 func waitForPartialFile(t *testing.T, sshd *realserver.OpenSSH) {
 	t.Helper()
-	require.Eventually(t, func() bool {
+	apptest.WaitUntil(t, func() bool {
 		entries, err := os.ReadDir(sshd.LoginDirectory)
 		return err == nil && len(entries) == 1
-	}, 20*time.Second, 10*time.Millisecond)
+	})
 }

@@ -58,6 +58,13 @@ func (c Client) Get(path string) Response {
 	return c.Send(http.MethodGet, path, nil)
 }
 
+// WaitForStatus fails the test unless a GET request for path gets
+// expectedStatus within WaitTimeout.
+func (c Client) WaitForStatus(t testing.TB, path string, expectedStatus int) {
+	t.Helper()
+	WaitUntil(t, func() bool { return c.Get(path).Status == expectedStatus })
+}
+
 // Delete makes a DELETE request for path with deleteToken.
 func (c Client) Delete(path, deleteToken string) Response {
 	return c.WithHeader("Authorization", "Bearer "+deleteToken).Send(http.MethodDelete, path, nil)

@@ -8,8 +8,12 @@ CREATE TABLE links (
     -- NULL once the link is deleted.
     target_url text,
     delete_token_digest bytea NOT NULL,
-    created_at timestamptz NOT NULL DEFAULT now()
+    created_at timestamptz NOT NULL DEFAULT now(),
+    deleted_at timestamptz
 );
+
+-- Replicas poll this index to evict deleted links from their caches.
+CREATE INDEX ON links (deleted_at) WHERE deleted_at IS NOT NULL;
 
 CREATE TABLE images (
     id text COLLATE "C" PRIMARY KEY,
@@ -41,5 +45,20 @@ CREATE TABLE image_storage (
 
 INSERT INTO image_storage (used_bytes) VALUES (0);
 
+-- Holds only hashes and numbers: no address, file name or credential.
+CREATE TABLE relay_uploads (
+    -- Hash of the idempotency key, the destination, the file's name and its size.
+    id bytea PRIMARY KEY,
+    attempt_number integer NOT NULL DEFAULT 1,
+    -- The n of "name (n).ext". 1 is the plain name, and 0 is none yet.
+    name_suffix integer NOT NULL DEFAULT 0,
+    -- Keeps parallel uploads off one path. NULL while no attempt is running.
+    reserved_path_hash bytea UNIQUE,
+    is_complete boolean NOT NULL DEFAULT false,
+    attempted_at timestamptz NOT NULL DEFAULT now()
+);
+
+CREATE INDEX ON relay_uploads (attempted_at);
+
 -- +goose Down
-DROP TABLE image_storage, image_chunks, images, links;
+DROP TABLE relay_uploads, image_storage, image_chunks, images, links;

@@ -1,7 +1,6 @@
 package app_test
 
 import (
-	"encoding/json"
 	"fmt"
 	"io"
 	"net"
@@ -9,50 +8,11 @@ import (
 	"testing"
 	"time"
 
-	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
-	"tiledrop/server/internal/api"
 	"tiledrop/server/internal/app/apptest"
 	"tiledrop/server/internal/images/imagetest"
 )
-
-const (
-	exampleURL     = "https://example.org/a"
-	idempotencyKey = "0b6c1f0e-7d55-4a0b-9d6e-3f1a2b4c5d6e"
-	waitTimeout    = 20 * time.Second
-	pollInterval   = 10 * time.Millisecond
-)
-
-func createSmallImage() []byte {
-	return imagetest.CreateNoisePNG(1 << 10)
-}
-
-func assertError(t *testing.T, response apptest.Response, expectedStatus int, expectedCode api.ErrorCode) {
-	t.Helper()
-	require.NoError(t, response.Err)
-	require.Equal(t, expectedStatus, response.Status, "%s", response.Body)
-	var actual api.Error
-	require.NoError(t, json.Unmarshal(response.Body, &actual))
-	assert.Equal(t, expectedCode, actual.Code)
-	assert.NotEmpty(t, actual.Message)
-}
-
-func queryValue[T any](t *testing.T, server *apptest.Server, query string) T {
-	t.Helper()
-	var value T
-	require.NoError(t, server.Pool.QueryRow(t.Context(), query).Scan(&value))
-	return value
-}
-
-func countRows(t *testing.T, server *apptest.Server, table string) int {
-	t.Helper()
-	return queryValue[int](t, server, "SELECT count(*) FROM "+table)
-}
-
-func encodeMultipart(content []byte) string {
-	return imagetest.MultipartPrefix + string(content) + imagetest.MultipartSuffix
-}
 
 // openConnection connects to server and sends text.
 func openConnection(t *testing.T, server *apptest.Server, text string) net.Conn {
@@ -60,7 +20,7 @@ func openConnection(t *testing.T, server *apptest.Server, text string) net.Conn 
 	connection, err := net.Dial("tcp", server.Address)
 	require.NoError(t, err)
 	t.Cleanup(func() { _ = connection.Close() })
-	require.NoError(t, connection.SetDeadline(time.Now().Add(waitTimeout)))
+	require.NoError(t, connection.SetDeadline(time.Now().Add(apptest.WaitTimeout)))
 	writeText(t, connection, text)
 	return connection
 }
