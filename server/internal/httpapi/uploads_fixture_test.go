@@ -22,9 +22,6 @@ const (
 	uploadKey = "8d3f0c52-1b7a-4e69-9c04-5a2e7f61d8b3"
 	// streamedSize is larger than the part of a file that the relay keeps in memory.
 	streamedSize = 3 << 20
-
-	waitTimeout  = 20 * time.Second
-	pollInterval = 10 * time.Millisecond
 )
 
 type remoteFiles interface {

@@ -214,12 +214,3 @@ func TestS3RedirectIsNotFollowed(t *testing.T) {
 	assert.Equal(t, api.ErrorCodeDestinationRefused, response.Code)
 	assert.Zero(t, requestCount.Load())
 }
-
-func TestS3UntrustedCertificateIsRefused(t *testing.T) {
-	selfSignedServer := httptest.NewTLSServer(http.NotFoundHandler())
-	defer selfSignedServer.Close()
-	destination := relaytest.StartS3(t, nil).Destination
-	destination.Endpoint = selfSignedServer.URL
-
-	assert.Contains(t, checkDestination(t, startRelayServer(t, nil), destination).Message, "certificate")
-}

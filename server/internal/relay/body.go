@@ -57,8 +57,12 @@ func (b *uploadBody) open() (io.Reader, error) {
 			return nil, err
 		}
 	}
-	if b.readCount > int64(len(b.head)) {
+	if !b.canReopen() {
 		return nil, errRetryRequired
 	}
 	return io.LimitReader(io.MultiReader(bytes.NewReader(b.head), b), b.size), nil
+}
+
+func (b *uploadBody) canReopen() bool {
+	return b.readCount <= int64(len(b.head))
 }

@@ -4,6 +4,7 @@ import (
 	"crypto/tls"
 	"errors"
 	"net"
+	"slices"
 
 	"tiledrop/server/internal/api"
 )
@@ -45,6 +46,14 @@ var (
 	errRetryRequired = newError(api.ErrorCodeUploadConflict,
 		"The upload has to start over. Try again.")
 )
+
+// isRefusal reports whether the destination answered that it stored nothing.
+func isRefusal(err error) bool {
+	relayError, ok := errors.AsType[*Error](err)
+	return ok && slices.Contains([]api.ErrorCode{
+		api.ErrorCodeAuthenticationFailed, api.ErrorCodeBucketNotFound, api.ErrorCodeDestinationRefused,
+	}, relayError.Code)
+}
 
 // classifyNetworkError maps a failure of the connection to a destination to
 // the Error that describes it.

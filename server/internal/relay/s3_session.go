@@ -44,7 +44,7 @@ func (s *s3Session) checkCredentials(ctx context.Context) error {
 }
 
 func (s *s3Session) recoverAttempts(ctx context.Context, file *outgoingFile) (bool, error) {
-	if file.attempt.NameSuffix == 0 {
+	if file.attempt.NameSuffix == noSuffix {
 		return false, nil
 	}
 	_, token, err := s.headObject(ctx, s.destination.resolvePath(file.name.formatPath(file.attempt.NameSuffix)))

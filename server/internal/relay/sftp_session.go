@@ -1,36 +1,20 @@
 package relay
 
 import (
-	"bytes"
 	"cmp"
 	"context"
 	"errors"
 	"fmt"
-	"io"
 	"io/fs"
 	"os"
 	"path"
-	"syscall"
 	"time"
 
 	"github.com/pkg/sftp"
-
-	"tiledrop/server/internal/api"
 )
 
 // maxRecoveredAttemptCount bounds the earlier attempts whose temporary files a retry removes.
 const maxRecoveredAttemptCount = 8
-
-var (
-	errDirectoryAccessDenied = newError(api.ErrorCodeDestinationRefused,
-		"This user isn't allowed to write to that folder. Check the remote path; without a leading / it starts at the home folder.")
-	errNotDirectory = newError(api.ErrorCodeDestinationRefused,
-		"The remote path isn't a folder, and couldn't be created as one.")
-	errSFTPRefused = newError(api.ErrorCodeDestinationRefused,
-		"The server couldn't save the file. Its disk may be full or read-only.")
-
-	errContentDiffers = errors.New("content differs")
-)
 
 // sftpSession writes to a temporary file and renames it when it is whole.
 type sftpSession struct {
@@ -71,7 +55,7 @@ func (s *sftpSession) recoverAttempts(_ context.Context, file *outgoingFile) (bo
 	for number := max(1, file.attempt.Number-maxRecoveredAttemptCount); number < file.attempt.Number; number++ {
 		_ = s.client.Remove(s.buildTemporaryPath(file, number))
 	}
-	if file.attempt.NameSuffix == 0 {
+	if file.attempt.NameSuffix == noSuffix {
 		return false, nil
 	}
 
@@ -172,58 +156,4 @@ func (s *sftpSession) createFile(remotePath string) (*sftp.File, error) {
 		return nil, err
 	}
 	return s.client.OpenFile(remotePath, flags)
-}
-
-// compareContent returns errContentDiffers unless remotePath holds exactly body.
-func (s *sftpSession) compareContent(remotePath string, body *uploadBody) error {
-	info, err := s.client.Lstat(remotePath)
-	if err != nil {
-		return err
-	}
-	if !info.Mode().IsRegular() || info.Size() != body.size {
-		return errContentDiffers
-	}
-	content, err := body.open()
-	if err != nil {
-		return err
-	}
-	remoteFile, err := s.client.Open(remotePath)
-	if err != nil {
-		return err
-	}
-	_, compareError := remoteFile.WriteTo(comparingWriter{expected: content})
-	return cmp.Or(compareError, remoteFile.Close())
-}
-
-// comparingWriter fails at the first bytes that are not the next bytes of expected.
-type comparingWriter struct {
-	expected io.Reader
-}
-
-func (w comparingWriter) Write(actual []byte) (int, error) {
-	expected := make([]byte, len(actual))
-	if _, err := io.ReadFull(w.expected, expected); err != nil {
-		return 0, err
-	}
-	if !bytes.Equal(expected, actual) {
-		return 0, errContentDiffers
-	}
-	return len(actual), nil
-}
-
-// classifySFTPError maps an error of the sftp package to an Error, and nil to nil.
-func classifySFTPError(err error) error {
-	_, isStatusError := errors.AsType[*sftp.StatusError](err)
-	switch {
-	case err == nil:
-		return nil
-	case errors.Is(err, fs.ErrPermission):
-		return errDirectoryAccessDenied
-	case errors.Is(err, fs.ErrNotExist), errors.Is(err, syscall.ENOTDIR):
-		return errNotDirectory
-	case isStatusError:
-		return errSFTPRefused
-	default:
-		return classifyNetworkError(err)
-	}
 }

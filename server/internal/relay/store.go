@@ -28,8 +28,9 @@ type Attempt struct {
 type Store interface {
 	// BeginAttempt supersedes the upload's earlier attempts.
 	BeginAttempt(ctx context.Context, uploadID []byte) (Attempt, error)
-	// ReservePath records nameSuffix and replaces the upload's reservation. It
-	// returns ErrPathReserved or ErrAttemptSuperseded if it cannot.
+	// ReservePath records nameSuffix and replaces the upload's reservation with
+	// pathHash, which may be nil. It returns ErrPathReserved or
+	// ErrAttemptSuperseded if it cannot.
 	ReservePath(ctx context.Context, attempt Attempt, nameSuffix int, pathHash []byte) error
 	// EndAttempt releases the reservation, unless attempt is superseded.
 	EndAttempt(ctx context.Context, attempt Attempt, isComplete bool) error

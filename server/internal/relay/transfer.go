@@ -10,6 +10,7 @@ import (
 )
 
 const (
+	noSuffix = 0
 	// firstSuffix stands for the name as the client gave it.
 	firstSuffix = 1
 	// Random suffixes have nine digits, far above the sequential ones.
@@ -43,7 +44,7 @@ type transfer struct {
 // storeFile returns the suffix under which the file is stored.
 func (t transfer) storeFile(ctx context.Context) (int, error) {
 	if t.file.attempt.Number > 1 {
-		isStored, err := t.session.recoverAttempts(ctx, t.file)
+		isStored, err := t.recoverAttempts(ctx)
 		if err != nil || isStored {
 			return t.file.attempt.NameSuffix, err
 		}
@@ -61,6 +62,17 @@ func (t transfer) storeFile(ctx context.Context) (int, error) {
 		suffix = nextSuffix
 	}
 	return 0, errRetryRequired
+}
+
+// recoverAttempts reports whether an earlier attempt has stored the file.
+func (t transfer) recoverAttempts(ctx context.Context) (bool, error) {
+	isStored, err := t.session.recoverAttempts(ctx, t.file)
+	if err != nil || isStored || t.file.body.canReopen() {
+		return isStored, err
+	}
+	// The comparison with another file has consumed the body. Clearing the
+	// suffix keeps the next attempt from repeating that comparison.
+	return false, errors.Join(errRetryRequired, t.recordSuffix(ctx, noSuffix))
 }
 
 // publishWithSuffix returns suffix if the file is now stored under it, and
@@ -82,6 +94,10 @@ func (t transfer) publishWithSuffix(ctx context.Context, suffix int) (int, error
 
 	err = t.session.publishFile(ctx, t.file, t.resolvePath(suffix))
 	switch {
+	case isNewRandom && isRefusal(err):
+		// A wrong login looks like a write-only one until this refusal. A retry
+		// with a corrected login must not inherit the random suffix.
+		return 0, errors.Join(err, t.recordSuffix(ctx, t.file.attempt.NameSuffix))
 	case !errors.Is(err, errPathTaken):
 		return suffix, err
 	case isNewRandom:
@@ -110,6 +126,11 @@ func (t transfer) reservePath(ctx context.Context, suffix int) (pathState, error
 	default:
 		return t.session.inspectPath(ctx, t.file, remotePath)
 	}
+}
+
+// recordSuffix sets the suffix that the next attempt starts from, and reserves no path.
+func (t transfer) recordSuffix(ctx context.Context, suffix int) error {
+	return t.store.ReservePath(ctx, t.file.attempt, suffix, nil)
 }
 
 // findFreeSuffix returns a suffix above takenSuffix that follows a taken one.

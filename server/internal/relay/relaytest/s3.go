@@ -1,6 +1,7 @@
 package relaytest
 
 import (
+	"crypto/tls"
 	"fmt"
 	"io"
 	"net/http"
@@ -34,11 +35,22 @@ type S3Server struct {
 // StartS3 starts a server that stops when the test ends. interceptor may be nil.
 func StartS3(t testing.TB, interceptor S3Interceptor) *S3Server {
 	t.Helper()
+	return startS3(t, interceptor, nil)
+}
+
+// StartS3WithTLS starts a server with an https endpoint that presents certificate.
+func StartS3WithTLS(t testing.TB, certificate tls.Certificate) *S3Server {
+	t.Helper()
+	return startS3(t, nil, &tls.Config{Certificates: []tls.Certificate{certificate}})
+}
+
+func startS3(t testing.TB, interceptor S3Interceptor, tlsConfig *tls.Config) *S3Server {
+	t.Helper()
 	backend := s3mem.New()
 	require.NoError(t, backend.CreateBucket(bucketName))
 	bucketHandler := gofakes3.New(backend).Server()
 
-	server := httptest.NewServer(http.HandlerFunc(func(writer http.ResponseWriter, request *http.Request) {
+	server := httptest.NewUnstartedServer(http.HandlerFunc(func(writer http.ResponseWriter, request *http.Request) {
 		switch {
 		case !strings.Contains(request.Header.Get("Authorization"), "Credential="+accessKeyID+"/"):
 			WriteS3Error(writer, http.StatusForbidden, "InvalidAccessKeyId")
@@ -48,6 +60,12 @@ func StartS3(t testing.TB, interceptor S3Interceptor) *S3Server {
 			bucketHandler.ServeHTTP(writer, request)
 		}
 	}))
+	if tlsConfig == nil {
+		server.Start()
+	} else {
+		server.TLS = tlsConfig
+		server.StartTLS()
+	}
 	t.Cleanup(server.Close)
 	return &S3Server{
 		Address: server.Listener.Addr().String(),
