@@ -35,7 +35,11 @@ import (
 const defaultListenAddress = "127.0.0.1:8090"
 
 func main() {
-	listener, err := listenOnLoopback(cmp.Or(os.Getenv("LISTEN_ADDRESS"), defaultListenAddress))
+	address, err := resolveLoopbackAddress(cmp.Or(os.Getenv("LISTEN_ADDRESS"), defaultListenAddress))
+	if err != nil {
+		log.Fatal(err)
+	}
+	listener, err := net.ListenTCP("tcp", address)
 	if err != nil {
 		log.Fatal(err)
 	}
@@ -47,7 +51,7 @@ func main() {
 	log.Fatal(server.Serve(listener))
 }
 
-func listenOnLoopback(address string) (net.Listener, error) {
+func resolveLoopbackAddress(address string) (*net.TCPAddr, error) {
 	resolved, err := net.ResolveTCPAddr("tcp", address)
 	if err != nil {
 		return nil, fmt.Errorf("parse LISTEN_ADDRESS: %w", err)
@@ -55,5 +59,5 @@ func listenOnLoopback(address string) (net.Listener, error) {
 	if !resolved.IP.IsLoopback() {
 		return nil, fmt.Errorf("LISTEN_ADDRESS must be a loopback address such as %s, but is %q", defaultListenAddress, address)
 	}
-	return net.ListenTCP("tcp", resolved)
+	return resolved, nil
 }

@@ -150,8 +150,8 @@ func TestPreflightSucceedsDuringFault(t *testing.T) {
 	assertEqual(t, "*", response.Header().Get("Access-Control-Allow-Origin"))
 }
 
-func TestListenRejectsAddressBeyondLoopback(t *testing.T) {
-	if _, err := listenOnLoopback(":0"); err == nil {
+func TestWildcardListenAddressIsRejected(t *testing.T) {
+	if _, err := resolveLoopbackAddress(":0"); err == nil {
 		t.Error("expected an error for the wildcard address")
 	}
 }
