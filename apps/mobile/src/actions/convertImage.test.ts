@@ -81,3 +81,18 @@ test('goes on after an image that cannot be read', async () => {
 
   expect(items.map(({ state }) => state)).toEqual(['failed', 'succeeded']);
 });
+
+test.each([0, 400])(
+  'reports a JPEG cut to %i bytes as damaged',
+  async (byteCount) => {
+    const app = await createTestApp();
+    const { uri } = await app.addPhoto();
+    const content = app.files.readBytes(uri).subarray(0, byteCount);
+
+    const { failure } = await convertFiles(app, 'png', [
+      app.files.addFile({ name: 'a.jpg', content }),
+    ]);
+
+    expect(failure.code).toBe('imageDamaged');
+  }
+);

@@ -50,3 +50,15 @@ test.each([
     expect(failure).toEqual(expectedFailure);
   }
 );
+
+test('mentions a skipped file beside the copied link', async () => {
+  const { files, notices, addPhoto, addTile, runTask } =
+    await createConnectedApp();
+
+  await runTask(await addTile({ type: 'imageHost' }), [
+    await addPhoto(),
+    files.addFile({ name: 'notes.txt' }),
+  ]);
+
+  expect(notices).toMatchObject([{ message: 'Link copied · 1 skipped' }]);
+});

@@ -1,6 +1,6 @@
 import type { SqlConnection } from '../services/sqlConnection';
 import { MIGRATIONS } from './migrations';
-import { runInTransaction } from './sqlExecutor';
+import { runInTransaction, translateSqlError } from './sqlExecutor';
 
 export type DatabaseProblem = 'unreadable' | 'newerVersion' | 'migrationFailed';
 
@@ -48,6 +48,8 @@ export async function openConnection(
     await connection?.close();
     throw cause instanceof DatabaseOpenError
       ? cause
-      : new DatabaseOpenError('unreadable', { cause });
+      : new DatabaseOpenError('unreadable', {
+          cause: translateSqlError(cause),
+        });
   }
 }

@@ -14,11 +14,15 @@ type ConnectionScope = <Result>(
   operation: (connection: SqlConnection) => Promise<Result>
 ) => Promise<Result>;
 
-function rethrowSqlError(error: unknown): never {
+export function translateSqlError(error: unknown): unknown {
   // The driver exposes SQLITE_FULL only through its message.
-  throw String(error).includes('database or disk is full')
+  return String(error).includes('database or disk is full')
     ? new AppError('storageFull', { cause: error })
     : error;
+}
+
+function rethrowSqlError(error: unknown): never {
+  throw translateSqlError(error);
 }
 
 export function createSqlExecutor(

@@ -15,6 +15,7 @@ export type FailureCode =
   | 'directoryAccessLost'
   | 'directoryNotAccepted'
   | 'fileNotFound'
+  | 'imageDamaged'
   | 'imageTooLarge'
   | 'keyFileTooLarge'
   | 'lastGrid'

@@ -24,18 +24,23 @@ export function createResultReporter(
     const tasks = await database.tasks.listClipboardTasks();
     const texts = [];
     let count = 0;
+    let skippedCount = 0;
     for (const task of tasks) {
       const links = listLinks(await loadItemResults(database, task.id));
       if (links.length > 0) texts.push(formatLinks(links, task.linkFormat));
       count += links.length;
+      skippedCount += task.result?.skippedCount ?? 0;
     }
     if (count === 0) return;
 
     await clipboard.writeText(texts.join('\n'));
     await database.tasks.clearClipboardPending(tasks.map(({ id }) => id));
+    const parts = [i18n.t('notifications.linksCopied', { count })];
+    if (skippedCount > 0)
+      parts.push(i18n.t('notifications.skipped', { count: skippedCount }));
     showNotice({
       tone: 'success',
-      message: i18n.t('notifications.linksCopied', { count }),
+      message: parts.join(' · '),
       taskId: tasks.at(-1)?.id,
     });
   }

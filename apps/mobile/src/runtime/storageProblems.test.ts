@@ -62,6 +62,17 @@ test.each(['database.open', 'database.queryRows'])(
 );
 
 describe('on a full disk', () => {
+  test('a database that cannot be opened names the cause', async () => {
+    const services = createFakeServices();
+    jest
+      .spyOn(services, 'openDatabase')
+      .mockRejectedValue(new Error('database or disk is full'));
+
+    const { stores } = await startTestApp(services);
+
+    expect(stores.startup.getState().problem).toBe('storageFull');
+  });
+
   test('the app starts with all its data', async () => {
     const app = await createUsedApp();
     const expectedData = await readData(app);

@@ -16,6 +16,7 @@ const ITEM_FAILURE_CODES = new Set([
   'accessDenied',
   'copyMismatch',
   'fileNotFound',
+  'imageDamaged',
   'imageTooLarge',
   'targetInsideSource',
   'tiffTooLarge',

@@ -5,7 +5,7 @@ import { joinFileName, splitFileName } from '../../models/fileName';
 import { IMAGE_FORMATS, type ImageFormat, type Size } from '../../models/image';
 import type { FileItem } from '../../models/inputItem';
 import { calculateOutputSize, type ResizePreset } from '../../models/preset';
-import { logUnexpectedError } from '../../services/failures';
+import { hasFailureCode, logUnexpectedError } from '../../services/failures';
 import type { Services } from '../../services/services';
 import { readFileBytes, writeFileBytes } from '../../storage/fileContents';
 import { detectImageType } from '../../storage/fileType';
@@ -19,6 +19,8 @@ import {
 } from './tiffCodec';
 
 export const DEFAULT_QUALITY = 90;
+/** Every device decodes these types, so a refusal means a damaged file. */
+const DECODABLE_TYPE_PATTERN = /^image\/(jpeg|a?png|webp|gif)$/;
 
 /** A source keeps any of its format's extensions. Others get the first. */
 const EXTENSIONS: Record<ImageFormat, readonly [string, ...string[]]> = {
@@ -60,6 +62,13 @@ function buildOutputName(sourceName: string, format: ImageFormat, size?: Size) {
     stem,
     sizeSuffix + (keepsExtension ? extension : extensions[0])
   );
+}
+
+function translateCodecError(error: unknown, mimeType: string): unknown {
+  return hasFailureCode(error, 'unsupportedFormat') &&
+    DECODABLE_TYPE_PATTERN.test(mimeType)
+    ? new AppError('imageDamaged', { cause: error })
+    : error;
 }
 
 /** Encodes images one at a time, with the app's own codec for TIFF. */
@@ -134,13 +143,19 @@ export function createImageProcessor(services: Services) {
       throw new AppError('unsupportedFormat');
 
     const source = await prepareSource(file.uri, mimeType, cacheUris);
-    const size =
-      preset &&
-      calculateOutputSize(await images.readImageSize(source.uri), preset);
-    const uri =
-      format === 'tiff'
-        ? await encodeTiff(source.uri, size, cacheUris)
-        : await images.encodeImage(source.uri, { format, quality, size });
+    let size: Size | undefined;
+    let uri: string;
+    try {
+      size =
+        preset &&
+        calculateOutputSize(await images.readImageSize(source.uri), preset);
+      uri =
+        format === 'tiff'
+          ? await encodeTiff(source.uri, size, cacheUris)
+          : await images.encodeImage(source.uri, { format, quality, size });
+    } catch (error) {
+      throw translateCodecError(error, mimeType);
+    }
     cacheUris.push(uri);
 
     const output: FileItem = {

@@ -82,7 +82,7 @@ test('decodes a grey image with JPEG compression', async () => {
 test('refuses a file whose pixels are cut off', () => {
   const header = encodeTiffHeader({ width: 10, height: 10 });
 
-  expect(() => decodeTiff(header)).toThrow('unsupportedFormat');
+  expect(() => decodeTiff(header)).toThrow('imageDamaged');
 });
 
 test('stops at the first page of a page list that loops', () => {

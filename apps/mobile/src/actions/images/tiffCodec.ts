@@ -128,13 +128,10 @@ export function decodeTiff(bytes: Uint8Array<ArrayBuffer>) {
   try {
     const hasMorePages = detachLaterPages(bytes);
     const [page] = UTIF.decode(bytes.buffer);
-    if (
-      !page ||
-      !isLayoutSupported(page) ||
-      !hasAllPixelData(page, bytes.length)
-    ) {
+    if (!page || !isLayoutSupported(page))
       throw new AppError('unsupportedFormat');
-    }
+    if (!hasAllPixelData(page, bytes.length))
+      throw new AppError('imageDamaged');
     const width = readValue(page, TAG.width, 0);
     const height = readValue(page, TAG.height, 0);
     assertTiffSize({ width, height });
