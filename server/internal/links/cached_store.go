@@ -2,17 +2,11 @@ package links
 
 import (
 	"context"
-	"strings"
 	"sync"
 	"time"
-
-	"github.com/maypok86/otter/v2"
 )
 
 const (
-	cacheBytes              = 20 << 20
-	cacheEntryOverheadBytes = 128
-
 	// Two polls bound how long a replica serves a link that was deleted
 	// elsewhere, so together they must take less than 5 s.
 	deletionPollInterval = time.Second
@@ -22,11 +16,11 @@ const (
 	deletionPollOverlap = time.Minute
 )
 
-// CachedStore keeps the targets of often followed links in memory, and polls
+// CachedStore keeps the targets of followed links in memory, and polls
 // its Store for the links that other processes delete.
 type CachedStore struct {
 	Store
-	targetURLs  *otter.Cache[string, string]
+	cache       *targetCache
 	stopPolling context.CancelFunc
 	poller      sync.WaitGroup
 }
@@ -34,16 +28,7 @@ type CachedStore struct {
 // NewCachedStore returns a cache in front of store, which the caller closes.
 func NewCachedStore(store Store) *CachedStore {
 	ctx, cancel := context.WithCancel(context.Background())
-	cachedStore := &CachedStore{
-		Store: store,
-		targetURLs: otter.Must(&otter.Options[string, string]{
-			MaximumWeight: cacheBytes,
-			Weigher: func(_, targetURL string) uint32 {
-				return uint32(len(targetURL) + cacheEntryOverheadBytes)
-			},
-		}),
-		stopPolling: cancel,
-	}
+	cachedStore := &CachedStore{Store: store, cache: newTargetCache(), stopPolling: cancel}
 	cachedStore.poller.Go(func() { cachedStore.pollDeletions(ctx) })
 	return cachedStore
 }
@@ -56,14 +41,13 @@ func (s *CachedStore) Close() {
 
 // FindTargetURL does not cache a missing link, because any replica may create it.
 func (s *CachedStore) FindTargetURL(ctx context.Context, code string) (string, error) {
-	// The clone keeps the cache from retaining the request line around code.
-	return s.targetURLs.Get(ctx, strings.Clone(code), otter.LoaderFunc[string, string](s.Store.FindTargetURL))
+	return s.cache.getOrLoad(code, func() (string, error) { return s.Store.FindTargetURL(ctx, code) })
 }
 
 // DeleteLink evicts the link even after an error, because the delete may have
 // been committed.
 func (s *CachedStore) DeleteLink(ctx context.Context, code string) error {
-	defer s.targetURLs.Invalidate(code)
+	defer s.cache.invalidateCode(code)
 	return s.Store.DeleteLink(ctx, code)
 }
 
@@ -87,10 +71,10 @@ func (s *CachedStore) evictDeletedLinks(ctx context.Context, maxAge time.Duratio
 	codes, err := s.ListDeletedCodes(ctx, maxAge)
 	if err != nil {
 		// Without an answer from the store, any link may have been deleted.
-		s.targetURLs.InvalidateAll()
+		s.cache.invalidateAll()
 		return
 	}
 	for _, code := range codes {
-		s.targetURLs.Invalidate(code)
+		s.cache.invalidateCode(code)
 	}
 }
