@@ -29,6 +29,7 @@ export function FeedbackPage({ header }: PageProps) {
         />
         <Banner tone="success" message="Imported 3 grids" />
         <ProgressBar progress={0.68} label="Upload" />
+        <ProgressBar progress={0} label="Starting" />
         <ButtonRow>
           <Button label="Saving" isLoading />
           <Button label="Disabled" isDisabled />

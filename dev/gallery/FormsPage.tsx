@@ -101,7 +101,6 @@ export function FormsPage({ header }: PageProps) {
         min={1}
         max={100}
         value={quality}
-        valueText={`${quality}%`}
         onChange={setQuality}
       />
       <TextField

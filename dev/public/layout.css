@@ -166,21 +166,22 @@ body::after {
   overflow: clip !important;
 }
 
-/* Gesture-handler stops a browser from scrolling over a drag source. */
+/* In a browser, gesture-handler turns touch scrolling off over a drag source.
+   On a phone the list scrolls until the drag starts. */
 [data-testid='grid-pager'] * {
   touch-action: pan-x pan-y !important;
 }
 
-[data-testid='new-tile-strip'] * {
+[data-testid='new-tile-strip'] *,
+[data-testid='floating-shelf-items'] * {
   touch-action: pan-x !important;
 }
 
-/* Gesture Handler turns touch scrolling off over a drag source in a browser.
-   On a phone the list scrolls until the drag starts. */
 [data-testid='shelf-row'] {
   touch-action: pan-y !important;
 }
 
-[data-testid='floating-shelf-scrollable-item'] {
-  touch-action: pan-x !important;
+/* A browser would drag a thumbnail, or open its menu, in place of the item. */
+#root img {
+  pointer-events: none;
 }

@@ -1,3 +1,4 @@
+export { useAnnouncement } from './accessibility/useAnnouncement';
 export { useIsLargeText } from './accessibility/useIsLargeText';
 export { Banner } from './banner/Banner';
 export { Box, type BoxProps } from './box/Box';
@@ -62,4 +63,4 @@ export { ActionIcon } from './tile/ActionIcon';
 export { CornerBadge } from './tile/CornerBadge';
 export { DirectoryIcon } from './tile/DirectoryIcon';
 export { ToastHost } from './toast/ToastHost';
-export { useShowToast, type ToastOptions } from './toast/ToastProvider';
+export { useShowToast } from './toast/ToastProvider';

@@ -17,7 +17,6 @@ interface BannerProps {
   message: string;
   action?: ButtonAction;
   onDismiss?: () => void;
-  testID?: string;
 }
 
 /** Explains a condition of the screen, and offers the action that resolves it. */
@@ -28,19 +27,13 @@ export function Banner({
   message,
   action,
   onDismiss,
-  testID,
 }: BannerProps) {
   const labels = useLabels();
   const { foreground, background } = toneColors[tone];
   useAnnouncement(title ?? message);
 
   return (
-    <Box
-      flexDirection="row"
-      borderRadius="card"
-      backgroundColor={background}
-      testID={testID}
-    >
+    <Box flexDirection="row" borderRadius="card" backgroundColor={background}>
       <Box
         flex={1}
         flexDirection="row"

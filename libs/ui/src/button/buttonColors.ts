@@ -7,7 +7,6 @@ export const buttonColors = {
   text: { foreground: 'accent', background: 'transparent' },
   destructive: { foreground: 'onError', background: 'error' },
   destructiveNeutral: { foreground: 'error', background: 'surface' },
-  destructiveText: { foreground: 'error', background: 'transparent' },
 } satisfies Record<string, ColorPair>;
 
 export type ButtonVariant = keyof typeof buttonColors;

@@ -1,6 +1,13 @@
+import type { ReactNode } from 'react';
+
 import { Box } from '../box/Box';
 import type { OptionGroupProps } from '../field/options';
 import { Chip } from './Chip';
+
+interface ChipGroupProps<Value> extends OptionGroupProps<Value> {
+  /** Follows the options, such as a `Chip` that creates another. */
+  children?: ReactNode;
+}
 
 /** Selects one of more options than a `SegmentedControl` can fit. */
 export function ChipGroup<Value extends string | number>({
@@ -8,7 +15,8 @@ export function ChipGroup<Value extends string | number>({
   options,
   value,
   onChange,
-}: OptionGroupProps<Value>) {
+  children,
+}: ChipGroupProps<Value>) {
   return (
     <Box
       role="radiogroup"
@@ -25,6 +33,7 @@ export function ChipGroup<Value extends string | number>({
           onPress={() => onChange(option.value)}
         />
       ))}
+      {children}
     </Box>
   );
 }

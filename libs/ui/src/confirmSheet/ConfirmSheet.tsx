@@ -1,10 +1,15 @@
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { Box } from '../box/Box';
 import { Button } from '../button/Button';
+import { ButtonRow } from '../button/ButtonRow';
 import { Message, type MessageProps } from '../message/Message';
 import type { OverlayControlProps } from '../overlay/Overlay';
 import { Sheet } from '../sheet/Sheet';
+
+// Below this height, buttons that scroll with the message can start off screen.
+const MIN_FULL_LAYOUT_HEIGHT = 640;
 
 interface ConfirmSheetProps extends OverlayControlProps, MessageProps {
   title: string;
@@ -30,29 +35,40 @@ export function ConfirmSheet({
   children,
   ...sheetProps
 }: ConfirmSheetProps) {
+  const { fontScale, height, width } = useWindowDimensions();
+  const isCompact = height / fontScale < MIN_FULL_LAYOUT_HEIGHT;
+  const buttons = (
+    <>
+      <Button
+        label={confirmLabel}
+        variant={isDestructive ? 'destructive' : 'primary'}
+        isLoading={isLoading}
+        onPress={() => onConfirm()}
+      />
+      <Button
+        label={cancelLabel}
+        variant="neutral"
+        onPress={() => sheetProps.onClose()}
+      />
+    </>
+  );
+  const footer = width > height ? <ButtonRow>{buttons}</ButtonRow> : buttons;
+
   return (
-    <Sheet {...sheetProps} label={title}>
-      <Box gap="xl" paddingTop="l">
+    <Sheet {...sheetProps} label={title} footer={isCompact && footer}>
+      <Box
+        gap={isCompact ? 'l' : 'xl'}
+        paddingTop="l"
+        paddingBottom={isCompact ? 'm' : 'none'}
+      >
         <Message
-          icon={icon}
+          icon={isCompact ? undefined : icon}
           tone={tone ?? (isDestructive ? 'error' : 'info')}
           title={title}
           message={message}
         />
         {children}
-        <Box gap="s">
-          <Button
-            label={confirmLabel}
-            variant={isDestructive ? 'destructive' : 'primary'}
-            isLoading={isLoading}
-            onPress={() => onConfirm()}
-          />
-          <Button
-            label={cancelLabel}
-            variant="neutral"
-            onPress={() => sheetProps.onClose()}
-          />
-        </Box>
+        {!isCompact && <Box gap="s">{buttons}</Box>}
       </Box>
     </Sheet>
   );

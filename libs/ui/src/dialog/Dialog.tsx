@@ -25,7 +25,7 @@ interface DialogProps extends OverlayControlProps {
   children: ReactNode;
 }
 
-function DialogPanel({ title, onClose, children }: DialogProps) {
+function DialogPanel({ title, children }: DialogProps) {
   const { shadows, spacing } = useTheme();
   const insets = useSafeAreaInsets();
   const fadeStyle = useFadeStyle(!useIsOverlayClosing());
@@ -43,10 +43,8 @@ function DialogPanel({ title, onClose, children }: DialogProps) {
         keyboardStyle,
       ]}
     >
-      {/* A tap that is meant to hide the keyboard must not discard the form. */}
-      <Scrim
-        onPress={() => (Keyboard.isVisible() ? Keyboard.dismiss() : onClose())}
-      />
+      {/* A tap beside the panel must not discard the form. */}
+      <Scrim onPress={Keyboard.dismiss} isAccessible={false} />
       <Box
         flexShrink={1}
         width="100%"
@@ -71,7 +69,7 @@ function DialogPanel({ title, onClose, children }: DialogProps) {
   );
 }
 
-/** Centres a short form in the space above the keyboard. */
+/** Centres a short form, with its own Cancel button, above the keyboard. */
 export function Dialog(props: DialogProps) {
   const { isOpen, onClose, title, testID } = props;
   return (

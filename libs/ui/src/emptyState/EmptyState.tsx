@@ -7,14 +7,12 @@ import { Message, type MessageProps } from '../message/Message';
 interface EmptyStateProps extends MessageProps {
   illustration?: ReactNode;
   action?: ButtonAction;
-  testID?: string;
 }
 
 /** Fills an area that has no content, or failed to load, with the next step. */
 export function EmptyState({
   illustration,
   action,
-  testID,
   ...messageProps
 }: EmptyStateProps) {
   return (
@@ -25,7 +23,6 @@ export function EmptyState({
       gap="gutter"
       paddingHorizontal="l"
       paddingVertical="xl"
-      testID={testID}
     >
       {illustration}
       <Message {...messageProps} />

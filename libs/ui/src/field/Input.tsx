@@ -1,9 +1,15 @@
 import type { ComponentRef, Ref } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import {
+  Platform,
+  StyleSheet,
+  TextInput,
+  type TextInputProps,
+} from 'react-native';
 
 import { MAX_FONT_SCALE } from '../text/CompactText';
 import { sizes } from '../theme/metrics';
 import { useTheme } from '../theme/theme';
+import { applyOpacity } from '../theme/tint';
 
 export interface InputProps extends Omit<TextInputProps, 'style'> {
   ref?: Ref<ComponentRef<typeof TextInput>>;
@@ -19,6 +25,11 @@ export function Input(props: InputProps) {
       placeholderTextColor={colors.textMuted}
       cursorColor={colors.accent}
       selectionHandleColor={colors.accent}
+      // iOS derives the caret and the highlight from this colour, while Android
+      // paints the highlight with it unchanged.
+      selectionColor={
+        Platform.OS === 'ios' ? colors.accent : applyOpacity(colors.accent, 0.3)
+      }
       style={[
         styles.input,
         props.multiline && styles.multiline,
@@ -37,12 +48,8 @@ export function Input(props: InputProps) {
 const styles = StyleSheet.create({
   input: {
     flex: 1,
-    minWidth: 0,
     minHeight: sizes.touchTarget,
     paddingHorizontal: 0,
-    // The enclosing frame draws the focus indicator.
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
   multiline: { minHeight: 104, maxHeight: 180, textAlignVertical: 'top' },
 });

@@ -11,7 +11,6 @@ export interface RowFrameProps extends Pick<
   | 'role'
   | 'aria-label'
   | 'aria-checked'
-  | 'aria-expanded'
   | 'accessibilityHint'
   | 'accessibilityActions'
   | 'onAccessibilityAction'

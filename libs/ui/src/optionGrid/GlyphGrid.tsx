@@ -5,6 +5,7 @@ import type { Option, OptionGroupProps } from '../field/options';
 import { Emoji } from '../icon/Emoji';
 import { Icon } from '../icon/Icon';
 import { Text } from '../text/Text';
+import type { ColorName } from '../theme/colors';
 import { OptionGrid } from './OptionGrid';
 
 interface GlyphOption<Value> extends Option<Value> {
@@ -14,6 +15,25 @@ interface GlyphOption<Value> extends Option<Value> {
   isText?: boolean;
 }
 
+function Glyph({
+  icon,
+  isText,
+  value,
+  color,
+}: GlyphOption<string> & { color: ColorName }) {
+  if (icon) {
+    return <Icon icon={icon} color={color} />;
+  }
+  if (isText) {
+    return (
+      <Text variant="bodyStrong" color={color} maxFontSizeMultiplier={1.5}>
+        {value}
+      </Text>
+    );
+  }
+  return <Emoji emoji={value} size={20} />;
+}
+
 /** Selects a symbol, a character or an emoji. */
 export function GlyphGrid<Value extends string>(
   props: OptionGroupProps<Value, GlyphOption<Value>>
@@ -21,7 +41,7 @@ export function GlyphGrid<Value extends string>(
   return (
     <OptionGrid
       {...props}
-      renderOption={({ icon, isText, value }, isSelected) => (
+      renderOption={(option, isSelected) => (
         <Box
           flex={1}
           alignItems="center"
@@ -31,19 +51,7 @@ export function GlyphGrid<Value extends string>(
           borderColor={isSelected ? 'accent' : 'surface'}
           backgroundColor={isSelected ? 'accentSurface' : 'surface'}
         >
-          {icon ? (
-            <Icon icon={icon} color={isSelected ? 'accent' : 'textSecondary'} />
-          ) : isText ? (
-            <Text
-              variant="bodyStrong"
-              color={isSelected ? 'accent' : 'textSecondary'}
-              maxFontSizeMultiplier={1.5}
-            >
-              {value}
-            </Text>
-          ) : (
-            <Emoji emoji={value} size={20} />
-          )}
+          <Glyph {...option} color={isSelected ? 'accent' : 'textSecondary'} />
         </Box>
       )}
     />

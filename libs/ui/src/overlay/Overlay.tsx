@@ -68,7 +68,8 @@ export function Overlay({
         onAccessibilityEscape={onClose}
         collapsable={false}
         overflow="hidden"
-        pointerEvents={isOpen ? 'auto' : 'none'}
+        // While closing, absorbs the second tap of a double tap.
+        pointerEvents={isOpen ? 'auto' : 'box-only'}
         style={StyleSheet.absoluteFill}
         testID={testID}
       >

@@ -14,7 +14,6 @@ interface PickerFieldProps extends FieldProps {
   placeholder?: string;
   actionLabel: string;
   onPress: () => void;
-  testID?: string;
 }
 
 /** Shows a value that is chosen elsewhere, in a sheet or a system picker. */
@@ -24,7 +23,6 @@ export function PickerField({
   placeholder,
   actionLabel,
   onPress,
-  testID,
   ...fieldProps
 }: PickerFieldProps) {
   const isLargeText = useIsLargeText();
@@ -40,7 +38,6 @@ export function PickerField({
         onPress={onPress}
         paddingVertical="s"
         borderColor={fieldProps.error ? 'error' : 'outline'}
-        testID={testID}
       >
         {icon && <Icon icon={icon} color={value ? 'text' : 'textMuted'} />}
         <Box

@@ -26,7 +26,7 @@ interface FeedbackPressableProps extends Omit<
   PressableProps,
   'children' | 'style'
 > {
-  feedback?: 'opacity' | 'scale' | 'none';
+  feedback?: 'opacity' | 'scale';
   /** Defaults to `disabled`. */
   isDimmed?: boolean;
   style?: StyleProp<ViewStyle>;

@@ -1,12 +1,12 @@
-import { View } from 'react-native';
-import Animated, { useAnimatedProps } from 'react-native-reanimated';
+import Animated, { css, useAnimatedProps } from 'react-native-reanimated';
 import Svg, { Circle } from 'react-native-svg';
 
+import { Box } from '../box/Box';
+import { motion } from '../theme/metrics';
 import { useTheme } from '../theme/theme';
 import { useProgress, type ProgressProps } from './useProgress';
 
-/** Keeps a ring at 0% from looking inactive. */
-const MIN_ARC_FRACTION = 0.04;
+const LOOP_ARC_FRACTION = 0.25;
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
@@ -21,7 +21,8 @@ export function ProgressRing({
   ...progressProps
 }: ProgressRingProps) {
   const { colors } = useTheme();
-  const { animatedFraction, accessibilityProps } = useProgress(progressProps);
+  const { animatedFraction, isLooping, accessibilityProps } =
+    useProgress(progressProps);
   const radius = (size - strokeWidth) / 2;
   const circumference = 2 * Math.PI * radius;
   const circleProps = {
@@ -33,24 +34,41 @@ export function ProgressRing({
   };
   const arcProps = useAnimatedProps(() => ({
     strokeDashoffset:
-      circumference * (1 - Math.max(animatedFraction.get(), MIN_ARC_FRACTION)),
+      circumference *
+      (1 - (isLooping ? LOOP_ARC_FRACTION : animatedFraction.get())),
   }));
 
   return (
-    <View
+    <Box
       {...accessibilityProps}
-      style={{ width: size, height: size, transform: [{ rotate: '-90deg' }] }}
+      width={size}
+      height={size}
+      style={{ transform: [{ rotate: '-90deg' }] }}
     >
-      <Svg width={size} height={size}>
-        <Circle {...circleProps} stroke={colors.divider} />
-        <AnimatedCircle
-          {...circleProps}
-          stroke={colors.accent}
-          strokeLinecap="round"
-          strokeDasharray={[circumference, circumference]}
-          animatedProps={arcProps}
-        />
-      </Svg>
-    </View>
+      <Animated.View style={isLooping && styles.loop}>
+        <Svg width={size} height={size}>
+          <Circle {...circleProps} stroke={colors.divider} />
+          <AnimatedCircle
+            {...circleProps}
+            stroke={colors.accent}
+            strokeLinecap="round"
+            strokeDasharray={[circumference, circumference]}
+            animatedProps={arcProps}
+          />
+        </Svg>
+      </Animated.View>
+    </Box>
   );
 }
+
+const styles = css.create({
+  loop: {
+    animationName: {
+      from: { transform: [{ rotate: '0deg' }] },
+      to: { transform: [{ rotate: '360deg' }] },
+    },
+    animationDuration: motion.loopDuration,
+    animationIterationCount: 'infinite',
+    animationTimingFunction: 'linear',
+  },
+});

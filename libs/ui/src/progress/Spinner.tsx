@@ -7,10 +7,9 @@ interface SpinnerProps {
   /** Without a label, the spinner is hidden from screen readers. */
   label?: string;
   color?: ColorName;
-  size?: 'small' | 'large';
 }
 
-export function Spinner({ label, color = 'accent', size }: SpinnerProps) {
+export function Spinner({ label, color = 'accent' }: SpinnerProps) {
   const { colors } = useTheme();
   return (
     <ActivityIndicator
@@ -18,7 +17,6 @@ export function Spinner({ label, color = 'accent', size }: SpinnerProps) {
       aria-hidden={label === undefined}
       aria-label={label}
       color={colors[color]}
-      size={size}
     />
   );
 }

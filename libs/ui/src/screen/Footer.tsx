@@ -8,25 +8,36 @@ import { useColumnStyle } from './useContentStyle';
 
 interface FooterProps {
   children: ReactNode;
+  /** Draws a line between the footer and content that scrolls behind it. */
+  hasDivider?: boolean;
   onHeightChange?: (height: number) => void;
 }
 
 /** Holds the controls at the bottom of a screen or sheet, above the home bar. */
-export function Footer({ children, onHeightChange }: FooterProps) {
+export function Footer({
+  children,
+  hasDivider = false,
+  onHeightChange,
+}: FooterProps) {
   const { spacing } = useTheme();
   const insets = useSafeAreaInsets();
   const columnStyle = useColumnStyle();
   return (
     <Box
-      gap="s"
-      paddingTop="s"
+      borderTopWidth={1}
+      borderTopColor={hasDivider ? 'divider' : 'background'}
       backgroundColor="background"
-      style={[columnStyle, { paddingBottom: insets.bottom + spacing.m }]}
       onLayout={({ nativeEvent }) =>
         onHeightChange?.(nativeEvent.layout.height)
       }
     >
-      <CompactText>{children}</CompactText>
+      <Box
+        gap="s"
+        paddingTop="s"
+        style={[columnStyle, { paddingBottom: insets.bottom + spacing.m }]}
+      >
+        <CompactText>{children}</CompactText>
+      </Box>
     </Box>
   );
 }

@@ -1,7 +1,9 @@
 import { useState, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import {
   KeyboardAwareScrollView,
   KeyboardStickyView,
+  useKeyboardState,
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -10,9 +12,14 @@ import { useToastOffset } from '../toast/ToastProvider';
 import { Footer } from './Footer';
 import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
 import { useContentStyle } from './useContentStyle';
+import { useOverflow } from './useOverflow';
 
 // Keeps the focused field's border and error message visible below the caret.
 const CARET_MARGIN = 56;
+const COMPACT_CARET_MARGIN = 16;
+// In a shorter window, such as a phone's in landscape, a footer above the
+// keyboard would cover the focused field.
+const MIN_STICKY_WINDOW_HEIGHT = 500;
 
 interface FormScreenProps extends ScreenFrameProps {
   footer: ReactNode;
@@ -27,19 +34,36 @@ export function FormScreen({
   const insets = useSafeAreaInsets();
   const contentStyle = useContentStyle({ hasFooter: true });
   const [footerHeight, setFooterHeight] = useState(0);
+  const { isOverflowing, scrollProps } = useOverflow();
+  const isFooterSticky =
+    useWindowDimensions().height >= MIN_STICKY_WINDOW_HEIGHT;
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   useToastOffset(footerHeight);
 
   return (
     <ScreenFrame {...frameProps}>
       <KeyboardAwareScrollView
-        bottomOffset={footerHeight - insets.bottom + CARET_MARGIN}
+        {...scrollProps}
+        bottomOffset={
+          isFooterSticky
+            ? footerHeight - insets.bottom + CARET_MARGIN
+            : COMPACT_CARET_MARGIN
+        }
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={contentStyle}
       >
         <Box gap="l">{children}</Box>
       </KeyboardAwareScrollView>
-      <KeyboardStickyView offset={{ opened: insets.bottom }}>
-        <Footer onHeightChange={setFooterHeight}>{footer}</Footer>
+      <KeyboardStickyView
+        enabled={isFooterSticky}
+        offset={{ opened: insets.bottom }}
+      >
+        <Footer
+          hasDivider={isOverflowing || isKeyboardVisible}
+          onHeightChange={setFooterHeight}
+        >
+          {footer}
+        </Footer>
       </KeyboardStickyView>
     </ScreenFrame>
   );

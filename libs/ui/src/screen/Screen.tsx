@@ -6,6 +6,7 @@ import { useToastOffset } from '../toast/ToastProvider';
 import { Footer } from './Footer';
 import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
 import { useContentStyle } from './useContentStyle';
+import { useOverflow } from './useOverflow';
 
 interface ScreenProps extends ScreenFrameProps {
   footer?: ReactNode;
@@ -22,22 +23,23 @@ export function Screen({
   const hasFooter = Boolean(footer);
   const contentStyle = useContentStyle({ hasFooter });
   const [footerHeight, setFooterHeight] = useState(0);
+  const { isOverflowing, scrollProps } = useOverflow();
   useToastOffset(hasFooter ? footerHeight : 0);
 
   return (
     <ScreenFrame {...frameProps}>
       {isScrollable ? (
-        <ScrollView
-          automaticallyAdjustKeyboardInsets
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={contentStyle}
-        >
+        <ScrollView {...scrollProps} contentContainerStyle={contentStyle}>
           {children}
         </ScrollView>
       ) : (
         <Box flex={1}>{children}</Box>
       )}
-      {hasFooter && <Footer onHeightChange={setFooterHeight}>{footer}</Footer>}
+      {hasFooter && (
+        <Footer hasDivider={isOverflowing} onHeightChange={setFooterHeight}>
+          {footer}
+        </Footer>
+      )}
     </ScreenFrame>
   );
 }

@@ -25,20 +25,11 @@ interface SliderProps {
   value: number;
   min: number;
   max: number;
-  /** Formats `value` for display, as in "85%". */
-  valueText?: string;
   onChange: (value: number) => void;
 }
 
 /** Selects an integer by drag, tap or screen-reader adjustment. */
-export function Slider({
-  label,
-  value,
-  min,
-  max,
-  valueText = String(value),
-  onChange,
-}: SliderProps) {
+export function Slider({ label, value, min, max, onChange }: SliderProps) {
   const { colors, shadows } = useTheme();
   const travelWidth = useSharedValue(0);
   const dragFraction = useSharedValue<number | null>(null);
@@ -47,7 +38,10 @@ export function Slider({
   const selectPosition = (x: number) => {
     'worklet';
     const fraction = clamp((x - THUMB_SIZE / 2) / travelWidth.get(), 0, 1);
-    scheduleOnRN(onChange, Math.round(min + fraction * (max - min)));
+    const selectedValue = Math.round(min + fraction * (max - min));
+    if (selectedValue !== value) {
+      scheduleOnRN(onChange, selectedValue);
+    }
     return fraction;
   };
 
@@ -91,7 +85,7 @@ export function Slider({
           {label}
         </Text>
         <Text variant="label" color="text">
-          {valueText}
+          {value}
         </Text>
       </Box>
       <GestureDetector gesture={gesture}>
@@ -102,7 +96,6 @@ export function Slider({
           aria-valuemin={min}
           aria-valuemax={max}
           aria-valuenow={value}
-          aria-valuetext={valueText}
           accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
           onAccessibilityAction={({ nativeEvent }) =>
             adjustValue(nativeEvent.actionName)

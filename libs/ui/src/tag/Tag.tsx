@@ -1,19 +1,17 @@
 import { Box } from '../box/Box';
 import { Text } from '../text/Text';
-import { toneColors, type Tone } from '../theme/colors';
 
-export function Tag({ label, tone = 'info' }: { label: string; tone?: Tone }) {
-  const { foreground, background } = toneColors[tone];
+export function Tag({ label }: { label: string }) {
   return (
     <Box
       paddingHorizontal="s"
       paddingVertical="xxs"
       borderRadius="tag"
-      backgroundColor={background}
+      backgroundColor="accentSurface"
     >
       <Text
         variant="overline"
-        color={foreground}
+        color="accent"
         letterSpacing={0.4}
         maxFontSizeMultiplier={1.5}
       >

@@ -14,6 +14,7 @@ import { useTheme } from '../theme/theme';
 // Stops the keyboard from altering or learning a secret while it is revealed.
 const secureInputProps = {
   autoCapitalize: 'none',
+  autoComplete: 'off',
   autoCorrect: false,
   spellCheck: false,
 } as const;

@@ -12,6 +12,7 @@ export const motion = {
   transitionDuration: 180,
   overlayDuration: 240,
   progressDuration: 300,
+  loopDuration: 1000,
   pressedScale: 0.95,
   dropTargetScale: 1.14,
   spring: { damping: 18, stiffness: 280, mass: 0.8 },

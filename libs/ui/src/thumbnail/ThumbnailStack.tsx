@@ -3,18 +3,18 @@ import { Children, isValidElement, type ReactNode } from 'react';
 import { Box } from '../box/Box';
 import type { ColorName } from '../theme/colors';
 
+const OVERLAP = 14;
+
 interface ThumbnailStackProps {
   children: ReactNode;
   /** Matches the colour behind the stack, to separate the thumbnails. */
   ringColor?: ColorName;
-  overlap?: number;
 }
 
 /** Overlaps its `Thumbnail` children in a row. */
 export function ThumbnailStack({
   children,
   ringColor = 'surface',
-  overlap = 14,
 }: ThumbnailStackProps) {
   const thumbnails = Children.toArray(children).filter(isValidElement);
   return (
@@ -25,7 +25,7 @@ export function ThumbnailStack({
           padding="xxs"
           borderRadius="button"
           backgroundColor={ringColor}
-          style={index > 0 && { marginStart: -overlap }}
+          style={index > 0 && { marginStart: -OVERLAP }}
         >
           {thumbnail}
         </Box>

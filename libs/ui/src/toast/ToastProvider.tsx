@@ -24,8 +24,6 @@ export interface ToastOptions {
   detail?: string;
   tone?: Tone;
   action?: ButtonAction;
-  /** Runs when the toast expires or is replaced without `action` having run. */
-  onExpire?: () => void;
 }
 
 interface ToastControls {
@@ -45,8 +43,7 @@ export const ToastStateContext = createContext<ToastState | null>(null);
 export function ToastProvider({ children }: { children: ReactNode }) {
   const [toast, setToast] = useState<ToastOptions | null>(null);
   const [bottomOffset, pushOffset] = useStack<DerivedValue<number>>();
-  // Tracks the toast between renders, so that one replaced before it is drawn
-  // still gets its `onExpire`.
+  // Tracks the toast between renders, so a double tap runs its action once.
   const currentToast = useRef<ToastOptions | null>(null);
 
   const replaceToast = useCallback((nextToast: ToastOptions | null) => {
@@ -64,7 +61,7 @@ export function ToastProvider({ children }: { children: ReactNode }) {
       [toast.message, toast.detail].filter(Boolean).join('. ')
     );
     const timer = setTimeout(
-      () => replaceToast(null)?.onExpire?.(),
+      () => replaceToast(null),
       toast.action || toast.tone === 'error'
         ? LONG_DURATION_MS
         : SHORT_DURATION_MS
@@ -74,7 +71,7 @@ export function ToastProvider({ children }: { children: ReactNode }) {
 
   const controls = useMemo<ToastControls>(
     () => ({
-      showToast: (options) => replaceToast({ ...options })?.onExpire?.(),
+      showToast: (options) => void replaceToast({ ...options }),
       runToastAction: () => replaceToast(null)?.action?.onPress(),
       pushOffset,
     }),
