@@ -25,7 +25,7 @@ function PresetForm({ preset, onClose, onSaved }: PresetFormProps) {
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
   const savePreset = usePresetStore((state) => state.savePreset);
-  const { control, formState, handleSubmit, setError } = useForm({
+  const { control, formState, handleSubmit, setError, setFocus } = useForm({
     resolver: zodResolver(presetFormSchema),
     defaultValues: createPresetFormValues(preset),
   });
@@ -53,6 +53,11 @@ function PresetForm({ preset, onClose, onSaved }: PresetFormProps) {
               inputMode="numeric"
               autoFocus={!preset && dimension === 'width'}
               selectTextOnFocus
+              returnKeyType="next"
+              submitBehavior="submit"
+              onSubmitEditing={() =>
+                setFocus(dimension === 'width' ? 'height' : 'name')
+              }
             />
           </Box>
         ))}
@@ -64,6 +69,8 @@ function PresetForm({ preset, onClose, onSaved }: PresetFormProps) {
           label={t('settings.presets.name')}
           placeholder={t('settings.presets.namePlaceholder')}
           characterLimit={MAX_NAME_LENGTH}
+          returnKeyType="done"
+          onSubmitEditing={() => void submitForm()}
         />
         <Controller
           control={control}

@@ -10,10 +10,12 @@ import {
   useTheme,
 } from '@tiledrop/ui';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import CreditCard from 'lucide-react-native/icons/credit-card';
 import ImageUp from 'lucide-react-native/icons/image-up';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Link from 'lucide-react-native/icons/link';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useTranslation } from 'react-i18next';
 import { Image } from 'react-native';
 
@@ -36,12 +38,20 @@ const SECTIONS = [
       { name: 'uploads', icon: CloudUpload },
     ],
   },
+  {
+    name: 'subscription',
+    topics: [
+      { name: 'payment', icon: CreditCard },
+      { name: 'renewal', icon: RefreshCw },
+    ],
+  },
 ] as const;
 
 export function AboutScreen({ navigation }: ScreenProps<'About'>) {
   const { t } = useTranslation();
   const { borderRadii } = useTheme();
   const { apiUrl, appVersion, platform } = useServices();
+  const store = t(`subscription.stores.${platform}`);
 
   return (
     <Screen
@@ -83,17 +93,14 @@ export function AboutScreen({ navigation }: ScreenProps<'About'>) {
                 icon={icon}
                 iconColor="accent"
                 title={t(`settings.about.topics.${name}.title`)}
-                subtitle={t(`settings.about.topics.${name}.message`)}
+                subtitle={t(`settings.about.topics.${name}.message`, { store })}
               />
             ))}
           </CardList>
         </Box>
       ))}
       <Text variant="detail" marginTop="l">
-        {t('settings.about.contacts', {
-          apiUrl,
-          store: t(`subscription.stores.${platform}`),
-        })}
+        {t('settings.about.contacts', { apiUrl, store })}
       </Text>
     </Screen>
   );

@@ -6,8 +6,9 @@ import {
   SearchField,
   SegmentedControl,
 } from '@tiledrop/ui';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import { getAction } from '../../actions/registry';
 import type { TileSource } from '../../actions/tileDefaults';
@@ -37,20 +38,34 @@ export function AddToGridScreen({
   const [runAction] = useRunExclusiveAction();
   const [kind, setKind] = useState<TileKind>('action');
   const [appQuery, setAppQuery] = useState('');
+  const lockedActionType = useRef<ActionType | null>(null);
 
   async function addTile(source: TileSource) {
     if (!navigation.isFocused()) return;
     const tileId = await createTile(gridId, source);
-    navigation.replace('TileEditor', { tileId, isNew: true });
+    Keyboard.dismiss();
+    navigation.navigate('TileEditor', { tileId, isNew: true });
   }
 
   function addActionTile(actionType: ActionType) {
     if (getAction(actionType).isPaid && arePaidActionsLocked) {
+      lockedActionType.current = actionType;
       navigation.navigate('Subscription');
     } else {
       void runAction(() => addTile({ kind: 'action', actionType }));
     }
   }
+
+  // Continues with the action that led to Subscription, if it is now unlocked.
+  const resumeLockedAction = useEffectEvent(() => {
+    const actionType = lockedActionType.current;
+    lockedActionType.current = null;
+    if (actionType && !arePaidActionsLocked) addActionTile(actionType);
+  });
+  useEffect(
+    () => navigation.addListener('focus', () => resumeLockedAction()),
+    [navigation]
+  );
 
   function addDirectoryTile() {
     void runAction(async () => {

@@ -47,12 +47,15 @@ export function AppList({ query, onSelect }: AppListProps) {
 
   function renderPlaceholder() {
     if (apps) {
+      // The box keeps the message at the top, clear of the keyboard.
       return (
-        <EmptyState
-          icon={SearchX}
-          title={t('editor.add.apps.emptyTitle')}
-          message={t('editor.add.apps.emptyMessage')}
-        />
+        <Box>
+          <EmptyState
+            icon={SearchX}
+            title={t('editor.add.apps.emptyTitle')}
+            message={t('editor.add.apps.emptyMessage')}
+          />
+        </Box>
       );
     }
     return hasFailed ? (
@@ -103,7 +106,13 @@ export function AppList({ query, onSelect }: AppListProps) {
         onClose={closeDialog}
         title={t('editor.add.apps.customLink')}
       >
-        <CustomLinkForm onSubmit={onSelect} onCancel={closeDialog} />
+        <CustomLinkForm
+          onSubmit={(app) => {
+            closeDialog();
+            onSelect(app);
+          }}
+          onCancel={closeDialog}
+        />
       </Dialog>
     </>
   );

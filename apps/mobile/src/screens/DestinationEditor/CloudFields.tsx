@@ -1,38 +1,39 @@
 import { useTranslation } from 'react-i18next';
 
-import { DestinationField } from './DestinationField';
+import { DestinationTextField } from './DestinationTextField';
 import { SecretField } from './SecretField';
 
 export function CloudFields({ isSecretSaved }: { isSecretSaved: boolean }) {
   const { t } = useTranslation();
   return (
     <>
-      <DestinationField
+      <DestinationTextField
         name="bucket"
         label={t('destinations.fields.bucket')}
         placeholder={t('destinations.placeholders.bucket')}
       />
-      <DestinationField
+      <DestinationTextField
         name="endpoint"
         label={t('destinations.fields.endpoint')}
         placeholder={t('destinations.placeholders.endpoint')}
         hint={t('destinations.hints.endpoint')}
         inputMode="url"
       />
-      <DestinationField
+      <DestinationTextField
         name="region"
         label={t('destinations.fields.region')}
         placeholder={t('destinations.placeholders.region')}
       />
-      <DestinationField
+      <DestinationTextField
         name="accessKeyId"
         label={t('destinations.fields.accessKeyId')}
       />
       <SecretField name="secretAccessKey" isSaved={isSecretSaved} />
-      <DestinationField
+      <DestinationTextField
         name="pathPrefix"
         label={t('destinations.fields.pathPrefix')}
         placeholder={t('destinations.placeholders.pathPrefix')}
+        inputMode="url"
       />
     </>
   );

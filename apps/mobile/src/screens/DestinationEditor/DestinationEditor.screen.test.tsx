@@ -39,6 +39,14 @@ async function importKey({ files, services }, content) {
   await pressButton('Import a key file');
 }
 
+test('says that uploads pass through the server', async () => {
+  await renderSftpEditor();
+
+  expect(
+    screen.getByText(/pass through the Tiledrop server/)
+  ).toBeOnTheScreen();
+});
+
 test('splits a pasted address into its fields', async () => {
   await renderSftpEditor();
 

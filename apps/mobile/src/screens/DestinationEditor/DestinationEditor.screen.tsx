@@ -1,12 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { EmptyState, FormScreen, Screen, ScreenHeader } from '@tiledrop/ui';
 import ServerOff from 'lucide-react-native/icons/server-off';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { DiscardChangesSheet } from '../../components/DiscardChangesSheet';
 import { LockedState } from '../../components/LockedState';
+import { useFinishEditing } from '../../components/useFinishEditing';
 import { useIsFeatureLocked } from '../../hooks/selectorHooks';
 import { useDestinationStore } from '../../hooks/storeHooks';
 import {
@@ -30,18 +31,13 @@ export function DestinationEditorScreen({
   const [saved] = useState(
     destinations.find(({ id }) => id === destinationId) ?? null
   );
-  const [isFinished, setIsFinished] = useState(false);
+  const [isFinished, finishEditing] = useFinishEditing(navigation.goBack);
   const fixedType = saved?.type ?? route.params.type;
   const form = useForm({
     mode: 'onTouched',
     resolver: zodResolver(createDestinationFormSchema(saved)),
     defaultValues: createDestinationFormValues(saved ?? fixedType ?? 'cloud'),
   });
-  const finishEditing = () => setIsFinished(true);
-
-  useEffect(() => {
-    if (isFinished) navigation.goBack();
-  }, [isFinished, navigation]);
 
   if (destinationId && !saved) {
     return (

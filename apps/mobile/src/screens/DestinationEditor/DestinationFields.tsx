@@ -11,7 +11,7 @@ import {
 } from '../../models/destinationForm';
 import { MAX_NAME_LENGTH } from '../../models/validation';
 import { CloudFields } from './CloudFields';
-import { DestinationField } from './DestinationField';
+import { DestinationTextField } from './DestinationTextField';
 import { SftpFields } from './SftpFields';
 
 const DESTINATION_TYPES = ['cloud', 'sftp'] as const;
@@ -59,19 +59,20 @@ export function DestinationFields({
           {t('destinations.relayNote')}
         </Text>
       </Box>
-      <DestinationField
+      <DestinationTextField
         name="name"
         label={t('destinations.fields.name')}
         placeholder={t(`destinations.placeholders.${type}`)}
         characterLimit={MAX_NAME_LENGTH}
         autoCapitalize="sentences"
+        keyboardType="default"
       />
       {type === 'cloud' ? (
         <CloudFields isSecretSaved={isSecretSaved} />
       ) : (
         <SftpFields isSecretSaved={isSecretSaved} />
       )}
-      <DestinationField
+      <DestinationTextField
         name="urlBase"
         label={t(`destinations.urlBase.${type}.label`)}
         placeholder={t(`destinations.urlBase.${type}.placeholder`)}

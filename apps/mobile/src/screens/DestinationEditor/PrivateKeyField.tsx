@@ -8,7 +8,7 @@ import { useDestinationStore } from '../../hooks/storeHooks';
 import { useRunExclusiveAction } from '../../hooks/useRunExclusiveAction';
 import type { DestinationFormValues } from '../../models/destinationForm';
 import { findPrivateKeyProblem } from '../../models/destinationInput';
-import { DestinationField } from './DestinationField';
+import { DestinationTextField } from './DestinationTextField';
 import { StoredSecretField } from './StoredSecretField';
 
 export function PrivateKeyField({ isSaved }: { isSaved: boolean }) {
@@ -46,7 +46,7 @@ export function PrivateKeyField({ isSaved }: { isSaved: boolean }) {
   }
   return (
     <>
-      <DestinationField
+      <DestinationTextField
         name="privateKey"
         label={t('destinations.fields.privateKey')}
         isLabelHidden

@@ -3,7 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { DestinationFormValues } from '../../models/destinationForm';
-import { DestinationField } from './DestinationField';
+import { DestinationTextField } from './DestinationTextField';
 import { StoredSecretField } from './StoredSecretField';
 
 interface SecretFieldProps {
@@ -32,7 +32,7 @@ export function SecretField({
     );
   }
   return (
-    <DestinationField
+    <DestinationTextField
       name={name}
       label={label}
       isLabelHidden={isLabelHidden}

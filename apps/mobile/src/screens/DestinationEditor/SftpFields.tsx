@@ -6,7 +6,7 @@ import {
   splitHostField,
   type DestinationFormValues,
 } from '../../models/destinationForm';
-import { DestinationField } from './DestinationField';
+import { DestinationTextField } from './DestinationTextField';
 import { PrivateKeyField } from './PrivateKeyField';
 import { SecretField } from './SecretField';
 
@@ -44,7 +44,7 @@ export function SftpFields({ isSecretSaved }: { isSecretSaved: boolean }) {
         rowGap="l"
       >
         <Box flex={isStacked ? undefined : 3}>
-          <DestinationField
+          <DestinationTextField
             name="host"
             label={t('destinations.fields.host')}
             placeholder={t('destinations.placeholders.host')}
@@ -53,7 +53,7 @@ export function SftpFields({ isSecretSaved }: { isSecretSaved: boolean }) {
           />
         </Box>
         <Box flex={isStacked ? undefined : 1} minWidth={84}>
-          <DestinationField
+          <DestinationTextField
             name="port"
             label={t('destinations.fields.port')}
             inputMode="numeric"
@@ -61,7 +61,7 @@ export function SftpFields({ isSecretSaved }: { isSecretSaved: boolean }) {
           />
         </Box>
       </Box>
-      <DestinationField name="user" label={t('destinations.fields.user')} />
+      <DestinationTextField name="user" label={t('destinations.fields.user')} />
       <Field label={t('destinations.fields.authMethod')}>
         <SegmentedControl
           label={t('destinations.fields.authMethod')}
@@ -79,7 +79,7 @@ export function SftpFields({ isSecretSaved }: { isSecretSaved: boolean }) {
         )}
       </Field>
       {authMethod.value === 'privateKey' && (
-        <DestinationField
+        <DestinationTextField
           name="passphrase"
           label={t('destinations.fields.passphrase')}
           hint={
@@ -88,10 +88,11 @@ export function SftpFields({ isSecretSaved }: { isSecretSaved: boolean }) {
           isSecure
         />
       )}
-      <DestinationField
+      <DestinationTextField
         name="pathPrefix"
         label={t('destinations.fields.remotePath')}
         placeholder={t('destinations.placeholders.remotePath')}
+        inputMode="url"
       />
     </>
   );

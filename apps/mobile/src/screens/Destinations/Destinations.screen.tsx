@@ -60,7 +60,7 @@ export function DestinationsScreen({
         )}
         ListHeaderComponent={
           hasDestinations && isLocked ? (
-            <LockedBanner message={t('destinations.locked')} />
+            <LockedBanner marginBottom="l" message={t('destinations.locked')} />
           ) : undefined
         }
         ListEmptyComponent={

@@ -1,7 +1,6 @@
-import { ConfirmSheet } from '@tiledrop/ui';
-import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 
+import { DeleteSheet } from '../../components/DeleteSheet';
 import { useGridTiles, useShelfSummary } from '../../hooks/selectorHooks';
 import { useGridStore } from '../../hooks/storeHooks';
 import { useRunAction } from '../../hooks/useRunAction';
@@ -30,23 +29,17 @@ export function DeleteGridSheet({ grid, onClose }: DeleteGridSheetProps) {
   ];
 
   return (
-    <ConfirmSheet
+    <DeleteSheet
       isOpen={grid !== null}
       onClose={onClose}
-      isDestructive
-      icon={Trash}
-      title={t('grids.delete.title', { name: grid?.name })}
+      name={grid?.name}
       message={
         tileCount + itemCount === 0
           ? t('grids.delete.empty')
           : consequences.filter(Boolean).join(' ')
       }
       confirmLabel={t('grids.delete.action')}
-      cancelLabel={t('grids.delete.cancel')}
-      onConfirm={() => {
-        onClose();
-        void runAction(() => deleteGrid(gridId));
-      }}
+      onDelete={() => runAction(() => deleteGrid(gridId))}
     />
   );
 }

@@ -1,8 +1,7 @@
-import { ConfirmSheet } from '@tiledrop/ui';
-import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 
 import { AffectedTileList } from '../../components/AffectedTileList';
+import { DeleteSheet } from '../../components/DeleteSheet';
 import { usePresetStore, useTileStore } from '../../hooks/storeHooks';
 import { useRunAction } from '../../hooks/useRunAction';
 import type { ResizePreset } from '../../models/preset';
@@ -24,21 +23,15 @@ export function DeletePresetSheet({ preset, onClose }: DeletePresetSheetProps) {
     : [];
 
   return (
-    <ConfirmSheet
+    <DeleteSheet
       isOpen={preset !== null}
       onClose={onClose}
-      isDestructive
-      icon={Trash}
-      title={t('settings.presets.delete.title', { name: preset?.name })}
+      name={preset?.name}
       message={t('settings.presets.delete.message', { count: tiles.length })}
       confirmLabel={t('settings.presets.delete.confirm')}
-      cancelLabel={t('settings.presets.delete.cancel')}
-      onConfirm={() => {
-        onClose();
-        if (preset) void runAction(() => deletePreset(preset.id));
-      }}
+      onDelete={() => preset && runAction(() => deletePreset(preset.id))}
     >
       <AffectedTileList tiles={tiles} />
-    </ConfirmSheet>
+    </DeleteSheet>
   );
 }

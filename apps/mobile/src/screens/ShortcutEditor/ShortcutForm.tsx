@@ -1,9 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import { Box, Button, ButtonRow, Screen } from '@tiledrop/ui';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DiscardChangesSheet } from '../../components/DiscardChangesSheet';
+import { useFinishEditing } from '../../components/useFinishEditing';
 import { useTileStore } from '../../hooks/storeHooks';
 import { useKeyCapture } from '../../hooks/useKeyCapture';
 import { useRunExclusiveAction } from '../../hooks/useRunExclusiveAction';
@@ -33,7 +34,7 @@ export function ShortcutForm({
   const [combination, setCombination] = useState(
     parseShortcut(tile.shortcut ?? '')
   );
-  const [isSaved, setIsSaved] = useState(false);
+  const [isFinished, finishEditing] = useFinishEditing(navigation.goBack);
   const shortcut = formatShortcut(combination) || null;
   const conflict =
     shortcut === null
@@ -43,12 +44,8 @@ export function ShortcutForm({
 
   useKeyCapture(useIsFocused(), setCombination);
 
-  useEffect(() => {
-    if (isSaved) navigation.goBack();
-  }, [isSaved, navigation]);
-
   async function saveShortcut() {
-    if (await runAction(() => setShortcut(tile.id, shortcut))) setIsSaved(true);
+    if (await runAction(() => setShortcut(tile.id, shortcut))) finishEditing();
   }
 
   return (
@@ -92,7 +89,7 @@ export function ShortcutForm({
           )}
       </Box>
       <DiscardChangesSheet
-        hasChanges={shortcut !== tile.shortcut && !isSaved}
+        hasChanges={shortcut !== tile.shortcut && !isFinished}
       />
     </Screen>
   );

@@ -41,7 +41,9 @@ export function ShortcutsScreen({ navigation }: ScreenProps<'Shortcuts'>) {
         stickySectionHeadersEnabled={false}
         ListHeaderComponent={
           <>
-            {isLocked && <LockedBanner message={t('shortcuts.locked')} />}
+            {isLocked && (
+              <LockedBanner marginBottom="l" message={t('shortcuts.locked')} />
+            )}
             <Text variant="detail">{t('shortcuts.hint')}</Text>
             <BuiltInShortcuts />
           </>

@@ -1,5 +1,6 @@
-import { Button } from '@tiledrop/ui';
+import { Button, ButtonRow } from '@tiledrop/ui';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { useEntitlementStore } from '../../hooks/storeHooks';
 import { describePrice } from '../../i18n/subscriptionText';
@@ -14,6 +15,7 @@ export function PurchaseButtons() {
     restorePurchase,
     startPurchase,
   } = useEntitlementStore((state) => state);
+  const { height, width } = useWindowDimensions();
   const isPurchasing = purchaseState === 'purchasing';
   const isRestoring = purchaseState === 'restoring';
 
@@ -27,7 +29,7 @@ export function PurchaseButtons() {
       : t('subscription.subscribe', { price: describePrice(offer) });
   }
 
-  return (
+  const buttons = (
     <>
       <Button
         label={getPurchaseLabel()}
@@ -44,4 +46,5 @@ export function PurchaseButtons() {
       />
     </>
   );
+  return width > height ? <ButtonRow>{buttons}</ButtonRow> : buttons;
 }

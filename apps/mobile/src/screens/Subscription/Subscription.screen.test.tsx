@@ -6,6 +6,21 @@ import { renderApp } from '@tiledrop/dev/testing/renderApp';
 const renderSubscription = (device) =>
   renderApp({ route: ['Subscription'], device });
 
+test('says before the trial that its end locks all actions', async () => {
+  await renderSubscription();
+  await screen.findByText('Start free trial');
+
+  expect(screen.getByText(/all actions lock/)).toBeOnTheScreen();
+});
+
+test('leads to the privacy statement and the terms', async () => {
+  await renderSubscription();
+
+  await pressButton('Privacy and about');
+
+  expect(screen.getByText('Tiledrop Pro terms')).toBeOnTheScreen();
+});
+
 test('reports a cancelled purchase', async () => {
   await renderSubscription({ purchaseOutcome: 'cancelled' });
 

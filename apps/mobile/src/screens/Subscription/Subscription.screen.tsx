@@ -61,6 +61,7 @@ export function SubscriptionScreen({
     <Screen
       header={
         <ScreenHeader
+          title={isCompact ? t('subscription.title') : undefined}
           actions={
             <IconButton
               icon={X}
@@ -90,11 +91,15 @@ export function SubscriptionScreen({
       }
     >
       <Box flexGrow={1} justifyContent="center">
-        <Box alignItems="center" gap="xs" marginBottom="xl">
-          {!isCompact && <ProArtwork />}
-          <Text role="heading" variant="display" textAlign="center">
-            {t('subscription.title')}
-          </Text>
+        <Box alignItems="center" gap="xs" marginBottom={isCompact ? 'm' : 'xl'}>
+          {!isCompact && (
+            <>
+              <ProArtwork />
+              <Text role="heading" variant="display" textAlign="center">
+                {t('subscription.title')}
+              </Text>
+            </>
+          )}
           {hasEverSubscribed ? (
             <Text
               variant="bodyStrong"
@@ -111,6 +116,14 @@ export function SubscriptionScreen({
           {isCompact && <Box marginTop="s">{terms}</Box>}
         </Box>
         <FeatureList />
+        <Button
+          variant="text"
+          label={t('settings.about.title')}
+          onPress={() => navigation.navigate('About')}
+          alignSelf="center"
+          marginTop="xs"
+          marginBottom="outset"
+        />
       </Box>
     </Screen>
   );

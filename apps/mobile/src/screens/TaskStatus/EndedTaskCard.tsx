@@ -28,10 +28,14 @@ export const EndedTaskCard = memo(function EndedTaskCard({
 }: EndedTaskCardProps) {
   const { t } = useTranslation();
   const { failure, result, itemCount } = task;
+  const previewItems = result?.previewItems ?? [];
   // An item that failed as the task did would only repeat the task's message.
-  const previewItems = (result?.previewItems ?? []).filter(
+  const describedItems = previewItems.filter(
     (item) => item.link || !failure || item.failure?.code !== failure.code
   );
+  const failedNames = previewItems
+    .filter((item) => !describedItems.includes(item))
+    .map(({ sourceName }) => sourceName);
   const hasHiddenItems = itemCount > previewItems.length;
 
   return (
@@ -46,7 +50,7 @@ export const EndedTaskCard = memo(function EndedTaskCard({
         />
       }
     >
-      {previewItems.map((item) =>
+      {describedItems.map((item) =>
         item.link ? (
           <LinkRow
             key={item.id}
@@ -63,22 +67,22 @@ export const EndedTaskCard = memo(function EndedTaskCard({
           </Text>
         )
       )}
+      {failedNames.length > 0 && (
+        <Text variant="detail" numberOfLines={2}>
+          {failedNames.join(', ')}
+        </Text>
+      )}
       {failure && (
         <Text variant="detail" color="error">
           {describeFailure(failure)}
         </Text>
       )}
       {(failure || hasHiddenItems) && (
-        <Box flexDirection="row" flexWrap="wrap" gap="m">
+        <Box flexDirection="row" flexWrap="wrap" columnGap="m" rowGap="xs">
           <RemedyButton task={task} onOpenSheet={onOpenSheet} />
           {hasHiddenItems && (
             <TaskButton
-              label={t(
-                previewItems.length > 0
-                  ? 'tasks.showAllItems'
-                  : 'tasks.showItems',
-                { count: itemCount }
-              )}
+              label={t('tasks.showAllItems', { count: itemCount })}
               onPress={() => onShowItems(task.id)}
             />
           )}

@@ -12,10 +12,14 @@ export function EndedTaskStatus({ task }: { task: Task }) {
   const { succeededCount = 0, skippedCount = 0 } = task.result ?? {};
   const endDate = new Date(task.endedAt ?? task.createdAt);
   const didSucceed = task.state === 'succeeded';
+  const hasOnlyLinks =
+    task.steps[0]?.type === 'shortenUrl' && skippedCount === 0;
 
   return (
     <Text variant="detail">
-      {describeItemCount(task.itemCount)}
+      {hasOnlyLinks
+        ? t('tasks.links.count', { count: task.itemCount })
+        : describeItemCount(task.itemCount)}
       {' · '}
       <Text variant="detail" color={didSucceed ? 'success' : 'textMuted'}>
         {t(`actions.taskStates.${task.state}`)}

@@ -11,7 +11,7 @@ import { ItemResultRow } from './ItemResultRow';
 import type { TaskSheet } from './taskSheet';
 
 interface ItemResultsSheetProps {
-  /** Null closes the sheet. */
+  /** The sheet is open while this is set. */
   taskId: string | null;
   onOpenSheet: (sheet: TaskSheet) => void;
   onClose: () => void;

@@ -1,4 +1,4 @@
-import { EmptyState, SectionHeader, useContentStyle } from '@tiledrop/ui';
+import { Box, EmptyState, SectionHeader, useContentStyle } from '@tiledrop/ui';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo } from 'react';
@@ -62,11 +62,14 @@ export function TaskList(cardHandlers: TaskListProps) {
       onEndReached={() => runAction(loadMoreTasks)}
       ListEmptyComponent={
         isSearching ? (
-          <EmptyState
-            icon={SearchX}
-            title={t('tasks.noMatches.title')}
-            message={t('tasks.noMatches.message')}
-          />
+          // The box keeps the message at the top, clear of the keyboard.
+          <Box>
+            <EmptyState
+              icon={SearchX}
+              title={t('tasks.noMatches.title')}
+              message={t('tasks.noMatches.message')}
+            />
+          </Box>
         ) : (
           <EmptyState
             icon={ListChecks}

@@ -3,6 +3,7 @@ import { isToday } from 'date-fns/isToday';
 import { isYesterday } from 'date-fns/isYesterday';
 
 import { i18n } from '../../i18n';
+import { formatDate } from '../../i18n/formatDate';
 import type { Task } from '../../models/task';
 
 export type TaskListRow = { key: string } & (
@@ -14,11 +15,7 @@ export type TaskListRow = { key: string } & (
 function describeDay(date: Date): string {
   if (isToday(date)) return i18n.t('tasks.sections.today');
   if (isYesterday(date)) return i18n.t('tasks.sections.yesterday');
-  return date.toLocaleDateString(undefined, {
-    day: 'numeric',
-    month: 'long',
-    year: 'numeric',
-  });
+  return formatDate(date.getTime());
 }
 
 /** Lists the active tasks, then the ended ones under a header for each day. */

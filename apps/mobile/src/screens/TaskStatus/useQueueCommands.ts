@@ -1,9 +1,8 @@
-import { useCallback, useRef } from 'react';
+import { useMemo } from 'react';
 
 import { useHistoryStore, useQueueStore } from '../../hooks/storeHooks';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useRunAction } from '../../hooks/useRunAction';
-
-const DOUBLE_TAP_INTERVAL_MS = 400;
 
 /**
  * Returns stable Cancel and Retry handlers. Each moves its row, so the second
@@ -11,28 +10,17 @@ const DOUBLE_TAP_INTERVAL_MS = 400;
  */
 export function useQueueCommands() {
   const runAction = useRunAction();
+  const guardTap = useDoubleTapGuard();
   const cancelTask = useQueueStore((state) => state.cancelTask);
   const retryTask = useHistoryStore((state) => state.retryTask);
-  const lastCommandTime = useRef(-Infinity);
 
-  const runCommand = useCallback(
-    (command: () => Promise<void>) => {
-      const now = performance.now();
-      if (now - lastCommandTime.current < DOUBLE_TAP_INTERVAL_MS) return;
-      lastCommandTime.current = now;
-      void runAction(command);
-    },
-    [runAction]
+  return useMemo(
+    () => ({
+      cancelTask: (taskId: string) =>
+        guardTap(() => runAction(() => cancelTask(taskId))),
+      retryTask: (taskId: string) =>
+        guardTap(() => runAction(() => retryTask(taskId))),
+    }),
+    [guardTap, runAction, cancelTask, retryTask]
   );
-
-  return {
-    cancelTask: useCallback(
-      (taskId: string) => runCommand(() => cancelTask(taskId)),
-      [runCommand, cancelTask]
-    ),
-    retryTask: useCallback(
-      (taskId: string) => runCommand(() => retryTask(taskId)),
-      [runCommand, retryTask]
-    ),
-  };
 }

@@ -1,4 +1,4 @@
-import { Box, Chip } from '@tiledrop/ui';
+import { Chip, ChipGroup } from '@tiledrop/ui';
 import Plus from 'lucide-react-native/icons/plus';
 
 interface ReferenceChipsProps {
@@ -20,22 +20,13 @@ export function ReferenceChips({
   onCreate,
 }: ReferenceChipsProps) {
   return (
-    <Box
-      role="radiogroup"
-      aria-label={label}
-      flexDirection="row"
-      flexWrap="wrap"
-      columnGap="s"
+    <ChipGroup
+      label={label}
+      options={references.map(({ id, name }) => ({ value: id, label: name }))}
+      value={selectedId}
+      onChange={onSelect}
     >
-      {references.map(({ id, name }) => (
-        <Chip
-          key={id}
-          label={name}
-          isSelected={id === selectedId}
-          onPress={() => onSelect(id)}
-        />
-      ))}
       <Chip icon={Plus} label={createLabel} onPress={onCreate} />
-    </Box>
+    </ChipGroup>
   );
 }

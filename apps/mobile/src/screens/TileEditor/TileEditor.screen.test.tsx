@@ -5,6 +5,7 @@ import {
   within,
 } from '@testing-library/react-native';
 import { createTestApp } from '@tiledrop/dev/testing/createTestApp';
+import { pressButton } from '@tiledrop/dev/testing/pressButton';
 import { renderApp } from '@tiledrop/dev/testing/renderApp';
 
 import { AppError } from '../../models/failure';
@@ -15,8 +16,6 @@ async function renderEditor(...actionTypes) {
   return renderApp({ app, route: ['TileEditor', { tileId: tile.id }] });
 }
 
-const pressButton = (name) =>
-  fireEvent.press(screen.getByRole('button', { name }));
 const selectOption = (name) =>
   fireEvent.press(screen.getByRole('radio', { name }));
 
@@ -26,6 +25,17 @@ test('updates the label with the settings', async () => {
   await selectOption('WebP');
 
   expect(screen.getByLabelText('Label')).toHaveDisplayValue('To WebP');
+});
+
+test('names the last step of a chain in the label', async () => {
+  await renderEditor('resizeImage');
+  await pressButton('Add a step');
+
+  await pressButton(/^Image link/);
+
+  expect(screen.getByLabelText('Label')).toHaveDisplayValue(
+    '800 × 600 › Image link'
+  );
 });
 
 test('keeps a typed label when the settings change', async () => {

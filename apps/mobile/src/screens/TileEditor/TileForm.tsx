@@ -1,14 +1,16 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { Banner, Button, FormScreen, Notice, ScreenHeader } from '@tiledrop/ui';
-import Lock from 'lucide-react-native/icons/lock';
-import { useEffect, useState } from 'react';
+import { Button, FormScreen, Notice, ScreenHeader } from '@tiledrop/ui';
+import { useEffect } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { producesLinks } from '../../actions/chain';
 import { createTileFormSchema } from '../../actions/tileForm';
 import { ControlledTextField } from '../../components/ControlledTextField';
+import { DeleteButton } from '../../components/DeleteButton';
 import { DiscardChangesSheet } from '../../components/DiscardChangesSheet';
+import { LockedBanner } from '../../components/LockedBanner';
+import { useFinishEditing } from '../../components/useFinishEditing';
 import { useStepReferences, useTileStatus } from '../../hooks/selectorHooks';
 import { useRunExclusiveAction } from '../../hooks/useRunExclusiveAction';
 import { useServices, useStores } from '../../hooks/useRuntime';
@@ -21,7 +23,6 @@ import {
 } from '../../models/tile';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { ColorField } from './ColorField';
-import { DeleteTileButton } from './DeleteTileButton';
 import { IconField } from './IconField';
 import { LinkFormatField } from './LinkFormatField';
 import { ShortcutRow } from './ShortcutRow';
@@ -48,7 +49,9 @@ export function TileForm({ tile, isNew }: { tile: Tile; isNew: boolean }) {
   const { tiles } = useStores();
   const references = useStepReferences();
   const [runAction] = useRunExclusiveAction();
-  const [isFinished, setIsFinished] = useState(false);
+  const [isFinished, finishEditing] = useFinishEditing(() =>
+    isNew ? navigation.popTo('Grid') : navigation.goBack()
+  );
   const form = useForm<TileDraft>({
     resolver: zodResolver(createTileFormSchema(references, services)),
     defaultValues: tile,
@@ -66,17 +69,13 @@ export function TileForm({ tile, isNew }: { tile: Tile; isNew: boolean }) {
     if (!isNew || getFieldState('steps').invalid) void trigger('steps');
   }, [isNew, references, getFieldState, trigger]);
 
-  // Leaves after the render that disables the discard guard.
-  useEffect(() => {
-    if (isFinished) navigation.goBack();
-  }, [isFinished, navigation]);
-
-  async function finishEditing(action: () => Promise<void>) {
-    if (await runAction(action)) setIsFinished(true);
+  async function runAndFinish(action: () => Promise<void>) {
+    if (await runAction(action)) finishEditing();
   }
 
+  const deleteTile = () => tiles.getState().deleteTile(tile.id);
   const saveTile = form.handleSubmit(
-    (values) => finishEditing(() => tiles.getState().saveTile(tile.id, values)),
+    (values) => runAndFinish(() => tiles.getState().saveTile(tile.id, values)),
     () => services.playHaptic('error')
   );
 
@@ -88,12 +87,14 @@ export function TileForm({ tile, isNew }: { tile: Tile; isNew: boolean }) {
           subtitle={describeSteps(draft)}
           onBack={navigation.goBack}
           actions={
-            <DeleteTileButton
-              tile={tile}
-              onDelete={() =>
-                finishEditing(() => tiles.getState().deleteTile(tile.id))
-              }
-            />
+            !isNew && (
+              <DeleteButton
+                name={tile.label}
+                message={t(`editor.delete.messages.${tile.kind}`)}
+                confirmLabel={t('editor.delete.action')}
+                onDelete={() => runAndFinish(deleteTile)}
+              />
+            )
           }
         />
       }
@@ -121,19 +122,14 @@ export function TileForm({ tile, isNew }: { tile: Tile; isNew: boolean }) {
       <ColorField control={control} tile={tile} />
       <IconField control={control} />
       <StepList form={form} />
-      {isLocked && (
-        <Banner
-          icon={Lock}
-          message={t('editor.locked')}
-          action={{
-            label: t('common.subscribe'),
-            onPress: () => navigation.navigate('Subscription'),
-          }}
-        />
-      )}
+      {isLocked && <LockedBanner message={t('editor.locked')} />}
       {producesLinks(draft.steps) && <LinkFormatField control={control} />}
       <ShortcutRow tile={tile} />
-      <DiscardChangesSheet hasChanges={isDirty && !isFinished} />
+      <DiscardChangesSheet
+        hasChanges={isDirty && !isFinished}
+        // A new tile is stored before its editor opens, and stays only if saved.
+        onLeave={isNew && !isFinished ? () => runAction(deleteTile) : undefined}
+      />
     </FormScreen>
   );
 }

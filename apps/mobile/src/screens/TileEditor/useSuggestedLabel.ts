@@ -10,7 +10,7 @@ import { MAX_LABEL_LENGTH, type TileDraft } from '../../models/tile';
 import { truncateText } from '../../models/validation';
 import type { FileService } from '../../services/fileService';
 
-function suggestDraftLabel(
+function suggestFirstStepLabel(
   { kind, steps: [step] }: TileDraft,
   references: StepReferences,
   files: FileService
@@ -26,6 +26,19 @@ function suggestDraftLabel(
       : i18n.t(`actions.taskTitles.${step.type}`, { name }),
     MAX_LABEL_LENGTH
   );
+}
+
+/** Names a chain's last step too, which decides where its output goes. */
+function suggestDraftLabel(
+  draft: TileDraft,
+  references: StepReferences,
+  files: FileService
+): string {
+  const label = suggestFirstStepLabel(draft, references, files);
+  const lastStep = draft.steps.slice(1).at(-1);
+  if (!lastStep) return label;
+  const suffix = ` › ${i18n.t(`actions.types.${lastStep.type}.label`)}`;
+  return truncateText(label, MAX_LABEL_LENGTH - suffix.length) + suffix;
 }
 
 /** Updates the label with the settings, unless the user has typed their own. */

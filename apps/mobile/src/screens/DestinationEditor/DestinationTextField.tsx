@@ -5,12 +5,12 @@ import { KeyboardController } from 'react-native-keyboard-controller';
 import { ControlledTextField } from '../../components/ControlledTextField';
 import type { DestinationFormValues } from '../../models/destinationForm';
 
-interface DestinationFieldProps extends Omit<TextFieldProps, 'value'> {
+interface DestinationTextFieldProps extends Omit<TextFieldProps, 'value'> {
   name: FieldPath<DestinationFormValues>;
 }
 
 /** Renders a field that the keyboard neither corrects nor capitalises. */
-export function DestinationField(props: DestinationFieldProps) {
+export function DestinationTextField(props: DestinationTextFieldProps) {
   const { control } = useFormContext<DestinationFormValues>();
   return (
     <ControlledTextField
@@ -19,6 +19,8 @@ export function DestinationField(props: DestinationFieldProps) {
       autoComplete="off"
       autoCorrect={false}
       spellCheck={false}
+      // Turns off smart punctuation on iOS, which replaces `--` and quotes.
+      keyboardType="ascii-capable"
       returnKeyType="next"
       submitBehavior="submit"
       onSubmitEditing={() => KeyboardController.setFocusTo('next')}
