@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 
 import { expect, test } from '../support/fixtures';
+import { getButton } from '../support/getButton';
 import { createLocalDestinations } from '../support/localDestinations';
 import { openSettings } from '../support/openSettings';
 import { createFile } from '../support/testFiles';
@@ -9,8 +10,7 @@ const PREVIOUS_FINGERPRINT = `SHA256:${'A'.repeat(43)}`;
 const content = randomBytes(64 * 1024);
 const file = createFile('report #1.pdf', content);
 
-const tapButton = (page, name) =>
-  page.getByRole('button', { name, exact: true }).tap();
+const tapButton = (page, name) => getButton(page, name).tap();
 
 async function fillFields(page, valuesByLabel) {
   for (const [name, value] of Object.entries(valuesByLabel)) {

@@ -47,7 +47,7 @@ test('a running upload can be cancelled', async ({ page, launchApp }) => {
   await expect(task).toContainText('Cancelled');
 });
 
-test('a task fails with the server’s message after three 5xx, and Retry finishes it', async ({
+test('a task fails with the server’s message after three 5xx', async ({
   page,
   launchApp,
   stubServer,
@@ -65,8 +65,25 @@ test('a task fails with the server’s message after three 5xx, and Retry finish
   const task = page.getByTestId('task');
   await expect(task).toContainText(message);
   expect(await stubServer.getCounts()).toMatchObject({ requestCount: 3 });
+});
 
-  await stubServer.reset();
+test('Retry finishes a failed task', async ({
+  page,
+  launchApp,
+  stubServer,
+}) => {
+  await stubServer.setFault({
+    mode: 'refuse',
+    status: 422,
+    code: 'invalid_url',
+    message: 'Refused.',
+    count: 1,
+  });
+  const phone = await launchApp({ ...SHORTEN_GRID, apiUrl: stubServer.url });
+  await page.getByRole('button', { name: 'Tasks' }).tap();
+  await phone.submitItems('Shorten link', [LONG_URL]);
+  const task = page.getByTestId('task');
+
   await task.getByRole('button', { name: 'Retry Shorten link' }).tap();
 
   await expect(task).toContainText('tiledrop.example/Stub1234');

@@ -1,8 +1,11 @@
 import type { Page } from '@playwright/test';
+import decodeQrCode from 'jsqr';
+import sharp from 'sharp';
 
 import { expect, test } from '../support/fixtures';
 import type { LaunchOptions } from '../support/launchApp';
 import type { Phone } from '../support/phone';
+import { sendToNearbyDevice } from '../support/sentShares';
 import { createPhoto, type TestFile } from '../support/testFiles';
 
 const LINK_GRID: LaunchOptions = {
@@ -31,6 +34,17 @@ async function createLinks(
   return (await phone.readClipboard()).split('\n');
 }
 
+/** Returns the text of a dark-on-light QR code that is on the screen. */
+async function scanQrCode(page: Page) {
+  const { data, info } = await sharp(await page.screenshot())
+    .ensureAlpha()
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  return decodeQrCode(new Uint8ClampedArray(data), info.width, info.height, {
+    inversionAttempts: 'dontInvert',
+  })?.data;
+}
+
 test('a task’s links are copied as Markdown, in order', async ({
   page,
   launchApp,
@@ -49,15 +63,73 @@ test('a task’s links are copied as Markdown, in order', async ({
     .toBe(`![beach \\[1\\].jpg](${urls[0]})\n![ridge.jpg](${urls[1]})`);
 });
 
-test('a short link has a QR code', async ({ page, launchApp }) => {
+test('a hosted image is copied as escaped HTML', async ({
+  page,
+  launchApp,
+}) => {
   const phone = await launchApp(LINK_GRID);
+  const [url] = await createLinks(page, phone, 'Image link', [
+    await createPhoto('sun & sea.jpg'),
+  ]);
+
+  await page.getByRole('button', { name: /^Link options/ }).tap();
+  await page.getByRole('button', { name: 'Copy as HTML' }).tap();
+
+  await expect
+    .poll(phone.readClipboard)
+    .toBe(`<img src="${url}" alt="sun &amp; sea.jpg">`);
+});
+
+test('a link is sent through the share sheet', async ({ page, launchApp }) => {
+  const phone = await launchApp(LINK_GRID);
+  const [url] = await createLinks(page, phone, 'Shorten link', [LONG_URL]);
+
+  await page.getByRole('button', { name: /^Link options/ }).tap();
+  await page.getByRole('button', { name: 'Share', exact: true }).tap();
+
+  expect(await sendToNearbyDevice(phone)).toMatchObject({ text: url });
+});
+
+test('a task’s output file is sent through the share sheet', async ({
+  page,
+  launchApp,
+}) => {
+  const phone = await launchApp(LINK_GRID);
+  await page.getByRole('button', { name: 'Tasks' }).tap();
+  await phone.submitItems('Zip', [await createPhoto('beach.jpg')]);
+
+  await page.getByRole('button', { name: 'Share the results of Zip' }).tap();
+
+  expect(await sendToNearbyDevice(phone)).toMatchObject({
+    files: [{ mimeType: 'application/zip' }],
+  });
+});
+
+test('a link opens in the browser', async ({ page, launchApp }) => {
+  const phone = await launchApp(LINK_GRID);
+  const [url] = await createLinks(page, phone, 'Shorten link', [LONG_URL]);
+
+  await page.getByRole('button', { name: /^Link options/ }).tap();
+  await page.getByRole('button', { name: 'Open in the browser' }).tap();
+
+  await expect
+    .poll(async () => (await phone.getState()).launches)
+    .toMatchObject([{ target: url }]);
+});
+
+test('a link’s QR code decodes to the link in the dark theme', async ({
+  page,
+  launchApp,
+}) => {
+  const phone = await launchApp({
+    ...LINK_GRID,
+    settings: { appearance: 'dark' },
+  });
   const [url] = await createLinks(page, phone, 'Shorten link', [LONG_URL]);
 
   await page.getByRole('button', { name: 'Show QR code' }).tap();
 
-  await expect(
-    page.getByRole('img', { name: `QR code for ${url}` }).locator('path')
-  ).toBeInViewport();
+  await expect.poll(() => scanQrCode(page)).toBe(url);
 });
 
 test('search finds a past task by its file name', async ({

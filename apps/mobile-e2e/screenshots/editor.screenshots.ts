@@ -103,8 +103,36 @@ test('Tile Editor of a chain', async ({
   await page.getByRole('button', { name: /^Cloud storage/ }).tap();
   await page.getByText('Keyboard shortcut').scrollIntoViewIfNeeded();
   await captureScreen('editor-chain-locked');
+});
 
-  await page.getByText('Quality').scrollIntoViewIfNeeded();
+test('Tile Editor of a saved chain', async ({
+  page,
+  launchApp,
+  touch,
+  captureScreen,
+}) => {
+  await launchApp({
+    grids: [
+      {
+        tiles: [
+          {
+            label: 'Blog photos',
+            linkFormat: 'markdown',
+            steps: [
+              { type: 'resizeImage', preset: '1280 × 720' },
+              { type: 'convertImage', format: 'webp' },
+              'imageHost',
+            ],
+          },
+        ],
+      },
+    ],
+  });
+  await openTileEditor(page, touch, 'Blog photos');
+  await page.getByText('Size', { exact: true }).evaluate((label) => {
+    label.style.scrollMarginTop = '12px';
+    label.scrollIntoView();
+  });
   await captureScreen('editor-chain');
 });
 

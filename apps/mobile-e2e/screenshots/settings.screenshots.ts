@@ -62,6 +62,8 @@ test('settings', async ({ page, launchApp, captureScreen }) => {
   await page.getByRole('button', { name: 'Privacy and about' }).tap();
   await page.locator('img[src*=icon]').evaluate((image) => image.decode());
   await captureScreen('about');
+  await page.getByText(/^Tiledrop contacts/).scrollIntoViewIfNeeded();
+  await captureScreen('about-terms');
 });
 
 test('backup', async ({ page, launchApp, captureScreen }) => {
@@ -131,6 +133,19 @@ test('presets', async ({ page, launchApp, captureScreen }) => {
   await captureScreen('presets');
   await page.getByRole('button', { name: 'Delete 800 × 600' }).tap();
   await captureScreen('presets-delete');
+  await page.getByRole('button', { name: 'Keep it' }).tap();
+  for (const name of [
+    '800 × 600',
+    '1280 × 720',
+    '1920 × 1080',
+    '1080 × 1080',
+    LONG_NAME,
+  ]) {
+    await page.getByRole('button', { name: `Delete ${name}` }).tap();
+    await page.getByRole('button', { name: 'Delete preset' }).tap();
+  }
+  await expect(page.getByText('No presets')).toBeVisible();
+  await captureScreen('presets-empty');
 });
 
 test('shortcuts', async ({ page, launchApp, captureScreen }) => {
@@ -149,4 +164,10 @@ test('shortcuts', async ({ page, launchApp, captureScreen }) => {
   await captureScreen('shortcut-editor-tile-conflict');
   await phone.setEntitlement('expired');
   await captureScreen('shortcut-editor-locked');
+});
+
+test('shortcuts without tiles', async ({ page, launchApp, captureScreen }) => {
+  await launchApp({ entitlement: 'trial' });
+  await openSettings(page, 'Keyboard shortcuts');
+  await captureScreen('shortcuts-empty');
 });
