@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import { Client, DatabaseError, escapeIdentifier } from 'pg';
 
 import { SetupError } from './setupError';
@@ -17,7 +18,7 @@ export function getDatabaseUrl(): string {
   return databaseUrl;
 }
 
-export function replaceDatabaseName(databaseUrl: string, name: string): string {
+function replaceDatabaseName(databaseUrl: string, name: string): string {
   return Object.assign(new URL(databaseUrl), { pathname: `/${name}` }).href;
 }
 
@@ -79,6 +80,16 @@ export async function ensureDatabase(databaseUrl: string): Promise<void> {
       `CREATE DATABASE ${getQuotedName(databaseUrl)}`
     );
   }
+}
+
+/** Creates an empty database on the configured server and returns its URL. */
+export async function createTemporaryDatabase(): Promise<string> {
+  const databaseUrl = replaceDatabaseName(
+    getDatabaseUrl(),
+    `tiledrop_e2e_${randomBytes(6).toString('hex')}`
+  );
+  await ensureDatabase(databaseUrl);
+  return databaseUrl;
 }
 
 export function dropDatabase(databaseUrl: string): Promise<void> {

@@ -3,7 +3,7 @@ import { networkInterfaces } from 'node:os';
 import path from 'node:path';
 
 import { ensureDatabase, getDatabaseUrl } from './database';
-import { spawnExpo } from './expo';
+import { startExpo } from './expo';
 import {
   buildGoProgram,
   DATA_DIRECTORY,
@@ -12,7 +12,7 @@ import {
 } from './goPrograms';
 import { getFreePort } from './ports';
 import { stopProcess, waitUntilReady } from './processes';
-import { SetupError } from './setupError';
+import { printError } from './setupError';
 
 const children: ChildProcess[] = [];
 let isStopping = false;
@@ -70,12 +70,9 @@ async function startAll() {
       output: 'inherit',
     })
   );
-  const expo = spawnExpo(
-    ['start', '--dev-client', `--port=${expoPort}`, ...process.argv.slice(2)],
-    'inherit',
-    {
-      EXPO_PUBLIC_API_PORT: String(apiPort),
-    }
+  const expo = startExpo(
+    [`--port=${expoPort}`, ...process.argv.slice(2)],
+    apiPort
   );
   superviseProcess(expo);
   await waitUntilReady(expo, `${previewUrl}/status`);
@@ -94,7 +91,6 @@ for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
 }
 
 startAll().catch((error: unknown) => {
-  if (!isStopping)
-    console.error(error instanceof SetupError ? error.message : error);
+  if (!isStopping) printError(error);
   return stopAll(1);
 });

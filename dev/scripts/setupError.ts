@@ -2,3 +2,8 @@
 export class SetupError extends Error {
   override name = 'SetupError';
 }
+
+/** Prints a `SetupError` without its stack trace, and any other error in full. */
+export function printError(error: unknown): void {
+  console.error(error instanceof SetupError ? error.message : error);
+}

@@ -1,40 +1,23 @@
-import { execFileSync } from 'node:child_process';
+import { APP_DIRECTORY, buildWithExpo } from '@tiledrop/dev/scripts/expo';
 import { mkdtempSync, readFileSync, rmSync, statSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 const MAX_BUNDLE_BYTES = 7_500_000;
-const repositoryRoot = path.resolve(__dirname, '../../..');
 
 describe.each(['android', 'ios'])('the %s production bundle', (platform) => {
   let outputDirectory;
   let bundlePath;
   let sourcePaths;
 
-  beforeAll(() => {
+  beforeAll(async () => {
     outputDirectory = mkdtempSync(path.join(tmpdir(), 'tiledrop-bundle-'));
-    execFileSync(
-      path.join(repositoryRoot, 'node_modules/.bin/expo'),
-      [
-        'export',
-        '--platform',
-        platform,
-        '--source-maps',
-        '--output-dir',
-        outputDirectory,
-      ],
-      {
-        cwd: path.join(repositoryRoot, 'apps/mobile'),
-        stdio: 'pipe',
-        env: {
-          ...process.env,
-          NODE_ENV: 'production',
-          EXPO_OFFLINE: '1',
-          EXPO_NO_TELEMETRY: '1',
-          EXPO_PUBLIC_API_URL: 'https://drop.example',
-        },
-      }
-    );
+    await buildWithExpo(APP_DIRECTORY, [
+      'export',
+      `--platform=${platform}`,
+      '--source-maps',
+      `--output-dir=${outputDirectory}`,
+    ]);
     const { fileMetadata } = readJson(
       path.join(outputDirectory, 'metadata.json')
     );
@@ -50,12 +33,16 @@ describe.each(['android', 'ios'])('the %s production bundle', (platform) => {
     );
   });
 
-  test('holds nothing from dev/', () => {
-    const devPaths = sourcePaths.filter((sourcePath) =>
-      sourcePath.startsWith('/dev/')
+  test.each([
+    '/dev/',
+    '/node_modules/react-dom/',
+    '/node_modules/react-native-web/',
+  ])('holds nothing from %s', (prefix) => {
+    const matchingPaths = sourcePaths.filter((sourcePath) =>
+      sourcePath.startsWith(prefix)
     );
 
-    expect(devPaths).toEqual([]);
+    expect(matchingPaths).toEqual([]);
   });
 
   test('stays within the size budget', () => {

@@ -1,3 +1,4 @@
+import { EXPO_ENVIRONMENT } from '@tiledrop/dev/scripts/expo';
 import { execFileSync } from 'node:child_process';
 import { cpSync, mkdtempSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
@@ -35,12 +36,7 @@ export function setUpNativeProject(
         cwd: resolvePath('.'),
         encoding: 'utf8',
         stdio: 'pipe',
-        env: {
-          ...process.env,
-          CI: '1',
-          EXPO_OFFLINE: '1',
-          EXPO_NO_TELEMETRY: '1',
-        },
+        env: { ...EXPO_ENVIRONMENT, CI: '1' },
       }
     );
   }

@@ -3,7 +3,7 @@ import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../../screenshots');
-const HEIGHTS_BY_WIDTH = { 320: 568, 390: 844, 820: 1180 };
+const HEIGHTS_BY_WIDTH = { 320: 568, 390: 844, 820: 1180, 844: 390 };
 const SAFE_AREA_INSETS = { top: 32, bottom: 20 };
 const MAX_CAPTURE_COUNT = 8;
 

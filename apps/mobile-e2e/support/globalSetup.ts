@@ -1,8 +1,6 @@
 import {
+  createTemporaryDatabase,
   dropDatabase,
-  ensureDatabase,
-  getDatabaseUrl,
-  replaceDatabaseName,
 } from '@tiledrop/dev/scripts/database';
 import {
   buildGoProgram,
@@ -24,11 +22,7 @@ type Cleanup = () => unknown;
 const host = '127.0.0.1';
 
 async function startServers(cleanups: Cleanup[]): Promise<Servers> {
-  const databaseUrl = replaceDatabaseName(
-    getDatabaseUrl(),
-    `tiledrop_e2e_${randomBytes(6).toString('hex')}`
-  );
-  await ensureDatabase(databaseUrl);
+  const databaseUrl = await createTemporaryDatabase();
   cleanups.push(() => dropDatabase(databaseUrl));
 
   const runDirectory = await mkdtemp(path.join(tmpdir(), 'tiledrop-e2e-'));

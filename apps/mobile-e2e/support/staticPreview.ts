@@ -1,4 +1,4 @@
-import { spawnExpo } from '@tiledrop/dev/scripts/expo';
+import { buildWithExpo, DEV_DIRECTORY } from '@tiledrop/dev/scripts/expo';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
@@ -6,18 +6,12 @@ import sirv from 'sirv';
 
 /** Exports the preview into `outputDirectory` and serves it on loopback. */
 export async function serveStaticPreview(outputDirectory: string) {
-  const expo = spawnExpo(
-    [
-      'export',
-      '--platform=web',
-      '--no-minify',
-      `--output-dir=${outputDirectory}`,
-    ],
-    ['ignore', 'ignore', 'inherit']
-  );
-  const [exitCode] = await once(expo, 'exit');
-  if (exitCode !== 0)
-    throw new Error(`expo export exited with code ${exitCode}`);
+  await buildWithExpo(DEV_DIRECTORY, [
+    'export',
+    '--platform=web',
+    '--no-minify',
+    `--output-dir=${outputDirectory}`,
+  ]);
 
   const server = createServer(sirv(outputDirectory)).listen(0, '127.0.0.1');
   await once(server, 'listening');
