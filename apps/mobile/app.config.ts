@@ -110,6 +110,7 @@ const config: ExpoConfig = {
       { android: { foregroundService: { types: ['dataSync'] } } },
     ],
     resolvePath('plugins/withHardwareKeyboard.ts'),
+    resolvePath('plugins/withLeftToRightLayout.ts'),
     resolvePath('plugins/withoutHoistedDevClient.ts'),
     resolvePath('plugins/withoutReplayedIntents.ts'),
     resolvePath('plugins/withoutUnusedCapabilities.ts'),

@@ -106,6 +106,10 @@ describe.each(PROJECT_PATHS)('%s', (projectPath) => {
     });
   });
 
+  test('does not mirror the layout for a right-to-left system language', () => {
+    expect(manifests[0].application[0].$['android:supportsRtl']).toBe('false');
+  });
+
   test('does not register with Firebase', () => {
     const autoInit = findComponent(
       'meta-data',
