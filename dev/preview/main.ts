@@ -5,6 +5,7 @@ import { Gallery } from '../gallery/Gallery';
 import { startApp } from './startApp';
 import { applyFontScale } from './system/applyFontScale';
 import { emulateLayoutEvents } from './system/emulateLayoutEvents';
+import { emulatePressCancellation } from './system/emulatePressCancellation';
 import { emulateTouchScrolling } from './system/emulateTouchScrolling';
 
 /** Loads this page again in a frame, so that the app's window is phone-sized. */
@@ -25,6 +26,7 @@ const isDesktopWindow = matchMedia(
 
 applyFontScale(Number(parameters.get('fontScale') ?? 1));
 emulateLayoutEvents();
+emulatePressCancellation();
 emulateTouchScrolling();
 
 if (parameters.has('gallery')) {

@@ -1,6 +1,6 @@
 import { expect, test } from '../support/fixtures';
 import { getButton } from '../support/getButton';
-import { installCommitCounter } from '../support/installCommitCounter';
+import { installCommitRecorder } from '../support/installCommitRecorder';
 import { createFile, createPhoto } from '../support/testFiles';
 
 const WORK_GRID = {
@@ -46,7 +46,7 @@ test('a drag commits to React only when its target changes', async ({
   launchApp,
   touch,
 }) => {
-  const countCommits = await installCommitCounter(page);
+  const recordCommits = await installCommitRecorder(page);
   await launchApp({
     grids: [
       {
@@ -63,16 +63,16 @@ test('a drag commits to React only when its target changes', async ({
   await touch.moveTo({ x: x + 5, y: y + 80 });
   await expect(inputBar).toContainText('Release to shorten');
 
-  const commitCountWithinTile = await countCommits(() =>
+  const commitsWithinTile = await recordCommits(() =>
     touch.moveTo({ x: x + 80, y: y + 5 })
   );
-  const commitCountAcrossTiles = await countCommits(async () => {
+  const commitsAcrossTiles = await recordCommits(async () => {
     await touch.moveTo(getButton(page, 'Nearby'));
     await expect(inputBar).toContainText('Release to send nearby');
   });
 
-  expect(commitCountWithinTile).toBe(0);
-  expect(commitCountAcrossTiles).toBe(1);
+  expect(commitsWithinTile).toHaveLength(0);
+  expect(commitsAcrossTiles).toHaveLength(1);
 });
 
 test('a missed drop leaves the items in the input bar', async ({
@@ -96,7 +96,7 @@ test('a missed drop leaves the items in the input bar', async ({
   );
 });
 
-test('items dragged onto the shelf tile are stashed', async ({
+test('items dragged onto the shelf tile are added to the shelf', async ({
   page,
   launchApp,
   touch,

@@ -15,7 +15,7 @@ const FLOATING_SETUP = {
 
 const readBubble = async (phone) => (await phone.getState()).overlayBubble;
 
-async function popOutShelf(page, permissionButtonName) {
+async function floatShelf(page, permissionButtonName) {
   await getButton(await openShelf(page), 'Pop out').tap();
   await getButton(page, permissionButtonName).tap();
   await expect(getFloatingShelf(page)).toBeVisible();
@@ -27,7 +27,7 @@ test('acceptance 5: the popped-out shelf stays on top of the Tile Editor', async
   touch,
 }) => {
   await launchApp({ grids: [WORK_GRID] });
-  await popOutShelf(page, 'Only in Tiledrop');
+  await floatShelf(page, 'Only in Tiledrop');
 
   await touch.longPress(getButton(page, 'Receipts'));
   await getButton(page, /Receipts/).tap();
@@ -44,7 +44,7 @@ test('starts above the shelf tile and the input buttons', async ({
 }) => {
   await launchApp({ grids: [WORK_GRID] });
 
-  await popOutShelf(page, 'Only in Tiledrop');
+  await floatShelf(page, 'Only in Tiledrop');
 
   const panelBox = await getFloatingShelf(page).boundingBox();
   const tileBox = await getShelfTile(page).boundingBox();
@@ -65,7 +65,20 @@ test('drags an item from the floating shelf onto a tile', async ({
     .toMatchObject([{ path: 'Documents/Receipts/a.pdf' }]);
 });
 
-test('stashes the input bar on a drop on the floating shelf', async ({
+test('scrolls its items with a sideways swipe', async ({
+  page,
+  launchApp,
+  touch,
+}) => {
+  const shelf = Array.from({ length: 9 }, (_, index) => `Note ${index + 1}`);
+  await launchApp({ ...FLOATING_SETUP, grids: [{ shelf }] });
+
+  await touch.swipe(getButton(page, 'Note 6'), getButton(page, 'Note 9'));
+
+  await expect(getButton(page, 'Note 9')).not.toBeInViewport();
+});
+
+test('adds input items that are dropped on the floating shelf', async ({
   page,
   launchApp,
   touch,
@@ -78,7 +91,7 @@ test('stashes the input bar on a drop on the floating shelf', async ({
   await expect(getButton(getFloatingShelf(page), 'c.pdf')).toBeVisible();
 });
 
-test('stashes a drop from another app while Settings is open', async ({
+test('takes a drop from another app while Settings is open', async ({
   page,
   launchApp,
 }) => {
@@ -143,7 +156,7 @@ test('shows a bubble that opens the shelf, with the overlay permission', async (
   launchApp,
 }) => {
   const phone = await launchApp({ grids: [WORK_GRID] });
-  await popOutShelf(page, 'Open settings');
+  await floatShelf(page, 'Open settings');
 
   await phone.setState({ isForeground: false });
 
@@ -160,7 +173,7 @@ test('floats only inside the app without the overlay permission', async ({
     grids: [WORK_GRID],
     device: { permissionAnswer: 'denied' },
   });
-  await popOutShelf(page, 'Open settings');
+  await floatShelf(page, 'Open settings');
 
   await phone.setState({ isForeground: false });
 

@@ -138,7 +138,7 @@ test('with notifications denied, the strip shows progress and the hint appears o
 
   await dropPhotoOnImageHost(page, phone, touch);
   await expect(hint).toBeVisible();
-  await getButton(page, 'Close').tap();
+  await getButton(page, 'Dismiss').tap();
   await dropPhotoOnImageHost(page, phone, touch);
 
   await expect(page.getByTestId('task-strip')).toContainText('2 running');

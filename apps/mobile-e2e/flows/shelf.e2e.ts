@@ -64,6 +64,22 @@ test('runs no tile when a long press ends where it started', async ({
   expect(await listPaths(phone, 'shared')).toEqual([]);
 });
 
+test('returns to the list when a long press ends without a drop', async ({
+  page,
+  launchApp,
+  touch,
+}) => {
+  await launchApp({ grids: [WORK_GRID] });
+  const sheet = await openShelf(page);
+  await touch.pressDown(sheet.getByText('c.pdf'), { isLongPress: true });
+  await expect(page.getByTestId('drag-preview')).toBeVisible();
+
+  await touch.release();
+
+  await expect(page.getByTestId('drag-preview')).not.toBeAttached();
+  await expect(getButton(sheet, 'Select')).toBeInViewport();
+});
+
 test('drags the selection onto a tile', async ({ page, launchApp, touch }) => {
   const phone = await launchApp({ grids: [WORK_GRID] });
   const sheet = await openShelf(page);
@@ -133,7 +149,7 @@ test('restores items removed in a row with one Undo', async ({
   expect(String(await phone.readFile('b.pdf'))).toBe('Contents of b.pdf');
 });
 
-test('deletes the stashed copies once Clear all is confirmed', async ({
+test('deletes the shelf’s files once Clear all is confirmed', async ({
   page,
   launchApp,
 }) => {
@@ -187,7 +203,7 @@ test('previews a photo', async ({ page, launchApp }) => {
   await expect(page.getByRole('img', { name: 'ridge.jpg' })).toBeVisible();
 });
 
-test('opens a stashed link from its preview', async ({ page, launchApp }) => {
+test('opens a shelf link from its preview', async ({ page, launchApp }) => {
   const url = 'https://example.org/a';
   const phone = await launchApp({ grids: [{ shelf: [url] }] });
   await openShelf(page);

@@ -139,7 +139,7 @@ test('workflow: five shelf items reach a nearby device as one zip in 4 taps', as
   });
   const readTapCount = await startTapCounter(page);
 
-  await getButton(await openShelf(page), 'Send all').tap();
+  await getButton(await openShelf(page), 'Send all to a tile').tap();
   await getButton(page, 'Zip and send').tap();
   const { files } = await sendToNearbyDevice(phone);
 

@@ -1,56 +1,12 @@
 import { expect, test } from '../support/fixtures';
 import { getButton } from '../support/getButton';
-import { createLocalDestinations } from '../support/localDestinations';
 import { createFile, createPhoto } from '../support/testFiles';
+import { createInputPhotos, createWorkSetup } from './workSetup';
 
-const WORK_TILES = [
-  { directory: 'Documents/Receipts', iconEmoji: '🧾', iconColor: '#F03E3E' },
-  {
-    directory: 'Documents/Clients',
-    iconSymbol: 'briefcase',
-    iconColor: '#1C7ED6',
-  },
-  { directory: 'Pictures/Trips', iconEmoji: '🌴', iconColor: '#F59F00' },
-  { directory: 'Inbox', iconSymbol: 'download', iconColor: '#049B8F' },
-  { steps: ['shortenUrl'] },
-  { steps: [{ type: 'resizeImage', preset: '800 × 600' }] },
-  { label: 'To PNG', steps: [{ type: 'convertImage', format: 'png' }] },
-  { steps: ['imageHost'] },
-  { steps: ['nearbyShare'] },
-  { steps: [{ type: 'cloudUpload', destination: 'Team bucket' }] },
-  { steps: [{ type: 'sftpUpload', destination: 'Home server' }] },
-  { steps: ['zip'] },
-  { app: 'Mail' },
-  { app: 'Notes' },
-];
-
-function createPhotos() {
-  return Promise.all(
-    ['Ridge at dawn.jpg', 'Cover draft.jpg', 'Dunes.jpg'].map((name, index) =>
-      createPhoto(name, { hue: 200 + 80 * index })
-    )
-  );
-}
-
-async function createWorkSeed() {
-  const { s3, sftp } = await createLocalDestinations();
-  const [ridge, cover] = await createPhotos();
-  const shelf = [
-    createFile('Notes.txt'),
-    ridge,
-    createFile('Invoice 0142.pdf'),
-    cover,
-  ];
-  return {
-    entitlement: 'trial',
-    device: { notificationPermission: 'granted' },
-    destinations: [s3, sftp],
-    grids: [
-      { name: 'Work', tiles: WORK_TILES, shelf },
-      { name: 'Home' },
-      { name: 'Study' },
-    ],
-  };
+async function submitUploads(phone) {
+  const photo = await createPhoto('Harbour.jpg');
+  const labels = ['Image link', 'Team bucket', 'Home server', 'Team bucket'];
+  for (const label of labels) await phone.submitItems(label, [photo]);
 }
 
 test('empty grid', async ({ page, launchApp, captureScreen }) => {
@@ -65,8 +21,8 @@ test('grid, its sheets and edit mode', async ({
   touch,
   captureScreen,
 }) => {
-  await launchApp(await createWorkSeed());
-  await expect(getButton(page, 'Shelf, 4 items')).toBeVisible();
+  await launchApp(await createWorkSetup());
+  await expect(getButton(page, 'Shelf, 5 items')).toBeVisible();
   await captureScreen('grid');
 
   await getButton(page, 'Work, switch grid').tap();
@@ -86,8 +42,8 @@ test('grid, its sheets and edit mode', async ({
 });
 
 test('input items', async ({ page, launchApp, touch, captureScreen }) => {
-  const phone = await launchApp(await createWorkSeed());
-  await phone.chooseFiles(getButton(page, 'Photos'), await createPhotos());
+  const phone = await launchApp(await createWorkSetup());
+  await phone.chooseFiles(getButton(page, 'Photos'), await createInputPhotos());
   await expect(page.getByTestId('input-bar')).toBeVisible();
   await captureScreen('grid-input');
 
@@ -102,31 +58,33 @@ test('input items', async ({ page, launchApp, touch, captureScreen }) => {
   await captureScreen('grid-input-items');
 });
 
-test('tasks', async ({ page, launchApp, captureScreen }) => {
-  const phone = await launchApp({
-    ...(await createWorkSeed()),
-    device: {
-      uploadSpeed: 'stalled',
-      notificationPermission: 'denied',
-    },
-  });
-  await phone.setState({ isOnline: false });
-  const [photo] = await createPhotos();
-  for (const label of [
-    'Image link',
-    'Team bucket',
-    'Home server',
-    'Image link',
-  ]) {
-    await phone.submitItems(label, [photo]);
-  }
-  await expect(page.getByText('4 queued')).toBeVisible();
-  await captureScreen('grid-offline');
-
-  await getButton(page, 'Close').tap();
-  await phone.setState({ isOnline: true });
+test('running tasks', async ({ page, launchApp, captureScreen }) => {
+  const phone = await launchApp(
+    await createWorkSetup({ uploadSpeed: 'stalled' })
+  );
+  await submitUploads(phone);
   await expect(getButton(page, /^3 running, 1 queued, 3[78]%/)).toBeVisible();
   await captureScreen('grid-running');
+});
+
+test('offline, without notifications', async ({
+  page,
+  launchApp,
+  captureScreen,
+}) => {
+  const phone = await launchApp(
+    await createWorkSetup({ notificationPermission: 'denied' })
+  );
+  await phone.setState({ isOnline: false });
+  await submitUploads(phone);
+  await expect(page.getByText('4 queued')).toBeVisible();
+  await captureScreen('grid-offline');
+});
+
+test('expired subscription', async ({ page, launchApp, captureScreen }) => {
+  await launchApp({ ...(await createWorkSetup()), entitlement: 'expired' });
+  await expect(getButton(page, 'Zip, Locked')).toBeVisible();
+  await captureScreen('grid-locked');
 });
 
 test('tiles that need attention', async ({
@@ -171,9 +129,13 @@ test('tiles that need attention', async ({
   await captureScreen('grid-attention');
 });
 
-test('landscape', async ({ page, launchApp, captureScreen }) => {
-  await launchApp(await createWorkSeed());
+test('landscape', async ({ page, launchApp, touch, captureScreen }) => {
+  await launchApp(await createWorkSetup());
   await page.setViewportSize({ width: 844, height: 390 });
-  await expect(getButton(page, 'Shelf, 4 items')).toBeVisible();
+  await expect(getButton(page, 'Shelf, 5 items')).toBeVisible();
   await captureScreen('grid-landscape', { keepsViewport: true });
+
+  await touch.longPress(getButton(page, 'Receipts'));
+  await expect(getButton(page, 'Done')).toBeVisible();
+  await captureScreen('grid-editing-landscape', { keepsViewport: true });
 });

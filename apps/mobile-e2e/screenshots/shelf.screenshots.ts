@@ -1,3 +1,4 @@
+import { executeSql } from '../support/executeSql';
 import { expect, test } from '../support/fixtures';
 import { getButton } from '../support/getButton';
 import {
@@ -7,53 +8,24 @@ import {
   openShelf,
   switchGrid,
 } from '../support/shelf';
-import { createFile, createPhoto } from '../support/testFiles';
+import { createFile } from '../support/testFiles';
+import { createInputPhotos, createWorkSetup, WORK_TILES } from './workSetup';
 
 const LONG_NAME = 'Клиенты и подрядчики — 東京オフィスの請求書と領収書';
-const TILES = [
-  { directory: 'Documents/Receipts', iconColor: '#F03E3E', iconEmoji: '🧾' },
-  {
-    directory: 'Documents/Clients',
-    iconColor: '#1C7ED6',
-    iconSymbol: 'briefcase',
-  },
-  { directory: 'Pictures/Trips', iconColor: '#F59F00', iconEmoji: '🌴' },
-  { app: 'Mail' },
-  ...[
-    'shortenUrl',
-    'resizeImage',
-    'convertImage',
-    'imageHost',
-    'nearbyShare',
-    'zip',
-  ].map((type) => ({ steps: [type] })),
-];
 
-const createPhotos = () =>
-  Promise.all(
-    ['Cover draft.png', 'Harbour.jpg', 'Ridge at dawn.jpg'].map((name, index) =>
-      createPhoto(name, { width: 1600, height: 1200, hue: index * 110 })
-    )
+/** Dates the shelf's items `agesInMinutes` back, from its oldest to its newest. */
+function backdateShelfItems(page, agesInMinutes) {
+  const statements = agesInMinutes.map(
+    (minutes, index) =>
+      `UPDATE shelf_items SET added_at = added_at - ${minutes * 60_000} WHERE rowid = ${index + 1};`
   );
-
-async function createGrids() {
-  const [cover, , ridge] = await createPhotos();
-  const shelf = [
-    'Gate 14, boarding at 9:40. Ask Priya for the hotel address.',
-    cover,
-    'https://example.org/reports/2026/annual-summary',
-    createFile('Invoice 0142.pdf', new Uint8Array(217_000)),
-    ridge,
-  ];
-  return [
-    { name: 'Work', tiles: TILES, shelf },
-    { name: 'Home' },
-    { name: 'Study' },
-  ];
+  return executeSql(page, statements.join(''));
 }
 
 test('shelf sheet', async ({ page, launchApp, captureScreen }) => {
-  await launchApp({ grids: await createGrids() });
+  const phone = await launchApp(await createWorkSetup());
+  await backdateShelfItems(page, [4320, 1440, 180, 60, 2]);
+  await phone.restartApp();
   const sheet = await openShelf(page);
   await captureScreen('shelf');
 
@@ -84,7 +56,7 @@ test('shelf sheet', async ({ page, launchApp, captureScreen }) => {
 });
 
 test('floating shelf', async ({ page, launchApp, touch, captureScreen }) => {
-  await launchApp({ grids: await createGrids() });
+  await launchApp(await createWorkSetup());
   await getButton(await openShelf(page), 'Pop out').tap();
   await expect(getButton(page, 'Only in Tiledrop')).toBeVisible();
   await captureScreen('shelf-overlay-permission');
@@ -104,8 +76,11 @@ test('floating shelf', async ({ page, launchApp, touch, captureScreen }) => {
 });
 
 test('share entry', async ({ page, launchApp, captureScreen }) => {
-  const phone = await launchApp({ grids: await createGrids() });
-  await phone.sendShare(await createPhotos());
+  const phone = await launchApp({
+    ...(await createWorkSetup()),
+    entitlement: 'none',
+  });
+  await phone.sendShare(await createInputPhotos());
   await expect(getShareEntry(page)).toContainText('needs Pro');
   await captureScreen('share-entry-locked');
 
@@ -118,10 +93,48 @@ test('share entry', async ({ page, launchApp, captureScreen }) => {
   await captureScreen('share-entry-no-tiles');
 });
 
+test('drag from the sheet', async ({
+  page,
+  launchApp,
+  touch,
+  captureScreen,
+}) => {
+  await launchApp(await createWorkSetup());
+  const sheet = await openShelf(page);
+  await touch.pressDown(sheet.getByText('Invoice 0142.pdf'), {
+    isLongPress: true,
+  });
+  await touch.moveTo(page.getByTestId('tile-Receipts'));
+  await captureScreen('shelf-dragging', { keepsViewport: true });
+
+  await touch.release();
+  await expect(page.getByTestId('toast')).toBeVisible();
+  await captureScreen('shelf-dropped', { keepsViewport: true });
+});
+
+test('landscape', async ({ page, launchApp, captureScreen }) => {
+  const phone = await launchApp({
+    ...(await createWorkSetup()),
+    settings: { isShelfFloating: true },
+  });
+  await page.setViewportSize({ width: 844, height: 390 });
+  await captureScreen('shelf-floating-landscape', { keepsViewport: true });
+  await openShelf(page);
+  await captureScreen('shelf-landscape', { keepsViewport: true });
+  await closeShelf(page);
+
+  await phone.sendShare(await createInputPhotos());
+  await expect(getShareEntry(page)).toBeVisible();
+  await captureScreen('share-entry-landscape', { keepsViewport: true });
+});
+
 test('long names', async ({ page, launchApp, captureScreen }) => {
   const grid = {
     name: LONG_NAME,
-    tiles: TILES.map((tile) => ({ ...tile, label: LONG_NAME.slice(0, 30) })),
+    tiles: WORK_TILES.slice(0, 9).map((tile) => ({
+      ...tile,
+      label: LONG_NAME.slice(0, 30),
+    })),
     shelf: Array.from({ length: 9 }, () => createFile(`${LONG_NAME}.xlsx`)),
   };
   const phone = await launchApp({

@@ -1,11 +1,7 @@
+import { executeSql } from '../support/executeSql';
 import { expect, test } from '../support/fixtures';
+import { getButton } from '../support/getButton';
 import { createPhoto } from '../support/testFiles';
-
-const setSchemaVersion = (page, version) =>
-  page.evaluate(async (script) => {
-    const connection = await window.tiledrop.runtime.services.openDatabase();
-    await connection.executeScript(script);
-  }, `PRAGMA user_version = ${version}`);
 
 test('start-up failures', async ({
   page,
@@ -17,20 +13,31 @@ test('start-up failures', async ({
   const phone = await launchApp();
 
   // The first migration fails on the tables that already exist.
-  await setSchemaVersion(page, 0);
+  await executeSql(page, 'PRAGMA user_version = 0');
   await phone.restartApp();
   await expect(page.getByText('The update didn’t finish')).toBeVisible();
   await captureScreen('startup-migration-failed');
 
-  await setSchemaVersion(page, 999);
+  await executeSql(page, 'PRAGMA user_version = 999');
   await phone.restartApp();
   await expect(page.getByText('Update Tiledrop to continue')).toBeVisible();
   await captureScreen('startup-newer-version');
 
   await phone.setState({ failingOperationName: 'database.open' });
-  await page.getByRole('button', { name: 'Try again' }).tap();
+  await getButton(page, 'Try again').tap();
   await expect(page.getByText('Your grids couldn’t be opened')).toBeVisible();
   await captureScreen('startup-unreadable');
+
+  await phone.setState({ failingOperationName: null });
+  await page.evaluate(() =>
+    window.tiledrop.runtime.services.process.setInterceptor((operationName) => {
+      if (operationName === 'database.queryRows')
+        throw new Error('database or disk is full');
+    })
+  );
+  await getButton(page, 'Try again').tap();
+  await expect(page.getByText('Your phone is out of space')).toBeVisible();
+  await captureScreen('startup-storage-full');
 });
 
 test('rendering error', async ({

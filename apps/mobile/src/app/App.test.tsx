@@ -4,8 +4,6 @@ import { startTestApp } from '@tiledrop/dev/testing/createTestApp';
 import { pressButton } from '@tiledrop/dev/testing/pressButton';
 import { renderApp } from '@tiledrop/dev/testing/renderApp';
 
-import { ServiceError } from '../services/serviceError';
-
 test('opens on the Grid', async () => {
   const app = await renderApp();
 
@@ -63,7 +61,7 @@ describe('failures', () => {
     const services = createFakeServices();
     jest
       .spyOn(services, 'openDatabase')
-      .mockRejectedValue(new ServiceError('storageFull', 'Disk is full'));
+      .mockRejectedValue(new Error('database or disk is full'));
 
     await renderApp({ app: await startTestApp(services) });
 

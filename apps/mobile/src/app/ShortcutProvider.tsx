@@ -7,12 +7,12 @@ import { useCommands, useServices } from '../hooks/useRuntime';
 export function ShortcutProvider({ children }: { children: ReactNode }) {
   const { KeyListener } = useServices();
   const { pressKeys } = useCommands();
-  const captureHandler = useRef<KeyHandler | null>(null);
+  const captureHandlerRef = useRef<KeyHandler | null>(null);
 
   const captureKeys = useCallback((handler: KeyHandler) => {
-    captureHandler.current = handler;
+    captureHandlerRef.current = handler;
     return () => {
-      captureHandler.current = null;
+      captureHandlerRef.current = null;
     };
   }, []);
 
@@ -21,7 +21,7 @@ export function ShortcutProvider({ children }: { children: ReactNode }) {
       {children}
       <KeyListener
         onKeyPress={(combination) =>
-          (captureHandler.current ?? pressKeys)(combination)
+          (captureHandlerRef.current ?? pressKeys)(combination)
         }
       />
     </KeyCaptureContext>

@@ -66,7 +66,7 @@ export function ItemThumbnail({ item, size }: ItemThumbnailProps) {
           contentFit="cover"
           // A disk cache would keep a copy of a file after its removal.
           cachePolicy="memory"
-          style={{ flex: 1, pointerEvents: 'none' }}
+          style={{ flex: 1 }}
         />
       )}
     </Thumbnail>

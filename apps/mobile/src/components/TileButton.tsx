@@ -18,6 +18,9 @@ import type { TileDraft } from '../models/tile';
 import { TileIcon } from './TileIcon';
 
 export const MAX_TILE_FONT_SCALE = 1.3;
+/** Keeps two lines of status under a label clear of the next row. */
+const MAX_STATUS_FONT_SCALE = 1.1;
+const DIMMED_OPACITY = 0.35;
 
 interface TileLabelProps {
   label: string;
@@ -48,7 +51,7 @@ export function TileLabel({
 
 interface TileButtonProps extends PressableBoxProps {
   tile: TileDraft;
-  /** The items that the user holds. A tile that takes none of them dims. */
+  /** The input or dragged items. A tile that takes none of them dims. */
   items?: readonly InputItem[];
   iconSize?: number;
   isHighlighted?: boolean;
@@ -76,28 +79,25 @@ export function TileButton({
   const statusText =
     status === 'ready' ? null : t(`actions.tileStatus.${status}`);
   const hasProblem = statusText !== null && !isLocked;
-  const spokenStatus =
+  const accessibilityStatus =
     statusText ?? (rejectsItems ? t('grid.tile.notAccepted') : null);
 
   return (
     <PressableBox
       aria-label={
-        spokenStatus
+        accessibilityStatus
           ? t('grid.tile.labelWithStatus', {
               label: tile.label,
-              status: spokenStatus,
+              status: accessibilityStatus,
             })
           : tile.label
       }
       feedback="scale"
       {...pressableProps}
     >
-      <Box
-        alignItems="center"
-        opacity={rejectsItems || isAppMissing ? 0.35 : 1}
-      >
+      <Box alignItems="center" opacity={rejectsItems ? DIMMED_OPACITY : 1}>
         {renderIcon(
-          <Box>
+          <Box opacity={isAppMissing && !rejectsItems ? DIMMED_OPACITY : 1}>
             <TileIcon tile={tile} size={iconSize} />
             {isLocked && (
               <CornerBadge
@@ -127,10 +127,10 @@ export function TileButton({
           variant="caption"
           color={isAppMissing ? 'textMuted' : 'warning'}
           fontSize={11}
+          lineHeight={13}
           textAlign="center"
-          numberOfLines={1}
-          adjustsFontSizeToFit
-          maxFontSizeMultiplier={MAX_TILE_FONT_SCALE}
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_STATUS_FONT_SCALE}
         >
           {statusText}
         </Text>

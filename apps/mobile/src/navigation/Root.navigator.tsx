@@ -30,6 +30,8 @@ export function RootNavigator() {
         name="TileEditor"
         component={TileEditorScreen}
         getId={({ params }) => params.tileId}
+        // On iOS 26 a back swipe from anywhere would take the slider's drags.
+        options={{ fullScreenGestureEnabled: false }}
       />
       <Stack.Screen name="TaskStatus" component={TaskStatusScreen} />
       <Stack.Screen name="GridManager" component={GridManagerScreen} />

@@ -9,7 +9,7 @@ import { useDragContext, useDragStore } from './DragProvider';
 
 const PREVIEW_SIZE = 56;
 /** Holds the preview clear of the finger and of the icon under it. */
-const FINGER_OFFSET = { x: 28, y: -58 };
+const POINTER_OFFSET = { x: 28, y: -58 };
 const CARD_ANGLES = ['4deg', '-7deg', '13deg'];
 
 function ItemStack({ items }: { items: readonly InputItem[] }) {
@@ -47,8 +47,8 @@ export function DragPreview() {
     const scale = previewScale.get();
     return {
       transform: [
-        { translateX: previewX.get() + FINGER_OFFSET.x * scale },
-        { translateY: previewY.get() + FINGER_OFFSET.y * scale },
+        { translateX: previewX.get() + POINTER_OFFSET.x * scale },
+        { translateY: previewY.get() + POINTER_OFFSET.y * scale },
         { scale },
       ],
     };

@@ -1,14 +1,13 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { useServices, useStores } from '../../hooks/useRuntime';
+import { useServices } from '../../hooks/useRuntime';
 import type { InputItem } from '../../models/inputItem';
-import { logUnexpectedError } from '../../services/failures';
-import type { IncomingItems } from '../../services/shareService';
 import type { DragOrigin } from './dragPayload';
 import { useDragStore } from './DragProvider';
 import type { TargetHandlers } from './measureDropLayout';
 import { useDropTarget } from './useDropTarget';
+import { useSystemDrop } from './useSystemDrop';
 
 export interface DropTargetState {
   targetId: string;
@@ -24,7 +23,7 @@ interface DropTargetProps {
   /** Handles the drags that move or add a tile. */
   tileHandlers?: Omit<TargetHandlers, 'hint'>;
   hint?: string;
-  /** A higher layer shields the targets below it. Screens are layer 0. */
+  /** A higher layer occludes the targets below it. Screens are layer 0. */
   layer?: number;
   style?: StyleProp<ViewStyle>;
   testID?: string;
@@ -42,9 +41,7 @@ export function DropTarget({
   testID,
   children,
 }: DropTargetProps) {
-  const { SystemDropView, playHaptic } = useServices();
-  const { input } = useStores();
-  const [isSystemDragHovering, setIsSystemDragHovering] = useState(false);
+  const { SystemDropView } = useServices();
   const { id, isEnabled, viewProps } = useDropTarget(
     {
       hint,
@@ -61,30 +58,17 @@ export function DropTarget({
     layer
   );
   const isHovered = useDragStore((state) => state.hoveredTargetId === id);
-
-  function handleSystemHover(isHovering: boolean) {
-    setIsSystemDragHovering(isHovering && isEnabled);
-    if (isHovering && isEnabled) playHaptic('selection');
-  }
-
-  async function handleSystemDrop(incoming: IncomingItems) {
-    setIsSystemDragHovering(false);
-    const items = await input.getState().receiveItems(incoming);
-    if (items.length === 0) return;
-    const isTaken = isEnabled && (await onDropItems(items));
-    // The input bar keeps refused items, since they cannot spring back.
-    if (!isTaken) input.getState().addItems(items);
-  }
+  const { isSystemDragHovering, ...systemDropHandlers } = useSystemDrop(
+    onDropItems,
+    isEnabled
+  );
 
   return (
     <View {...viewProps} style={style}>
       <SystemDropView
         style={styles.content}
         testID={testID}
-        onHoverChange={handleSystemHover}
-        onDrop={(incoming) => {
-          handleSystemDrop(incoming).catch(logUnexpectedError);
-        }}
+        {...systemDropHandlers}
       >
         {children({
           targetId: id,

@@ -6,7 +6,7 @@ export const DropZoneContext = createContext({
 });
 
 interface DropZoneProps {
-  /** When false, the targets inside take nothing and shield nothing. */
+  /** When false, the targets inside are not registered. */
   isEnabled: boolean;
   /** Whether the targets inside move with the scroll area. */
   isScrolling?: boolean;

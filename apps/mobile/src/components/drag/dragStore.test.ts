@@ -31,6 +31,10 @@ function createFixture(targetOverrides) {
   };
 }
 
+beforeAll(() => {
+  globalThis.requestAnimationFrame = jest.fn();
+});
+
 test('measures a scrolling target independently of scrolling and paging', async () => {
   const { setScrollArea, startDrag, publishLayout } = createFixture({
     isScrolling: true,
@@ -49,7 +53,6 @@ test('measures a scrolling target independently of scrolling and paging', async 
 });
 
 test('drops nothing on a target that was disabled during the drag', async () => {
-  globalThis.requestAnimationFrame = jest.fn();
   const { startDrag, endDrag, unregisterTarget, onDrop } = createFixture();
   await startDrag(payload);
 

@@ -71,10 +71,10 @@ export function calculateEdgeScrollSpeed(
   point: Point
 ): number {
   'worklet';
-  const isShielded = targets.some(
+  const isOccluded = targets.some(
     (target) => target.layer > 0 && containsPoint(target, point)
   );
-  if (!viewport || isShielded || point.x > viewport.x + viewport.width)
+  if (!viewport || isOccluded || point.x > viewport.x + viewport.width)
     return 0;
 
   const topDepth = viewport.y + EDGE_HEIGHT - point.y;

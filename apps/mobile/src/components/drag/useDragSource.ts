@@ -27,8 +27,9 @@ const DROP_TIMING = { duration: motion.overlayDuration };
 const ACTIVATIONS = {
   immediate: { minDistance: 8 },
   longPress: { activateAfterLongPress: DRAG_LONG_PRESS_MS },
-  // This is below a scroll view's touch slop, so a diagonal drag wins over it.
-  vertical: { activeOffsetY: [-5, 5] },
+  // `activeOffsetY` is below a scroll view's touch slop, so a diagonal drag wins.
+  // Android keeps a pan alive while its list scrolls, so it must fail by itself.
+  vertical: { activeOffsetY: [-5, 5], failOffsetX: [-16, 16] },
 } satisfies Record<string, PanGestureConfig>;
 
 type Activation = keyof typeof ACTIVATIONS;

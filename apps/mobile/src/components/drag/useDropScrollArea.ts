@@ -48,19 +48,17 @@ export function useDropScrollArea<Item>(
     const point = pointer.get();
     const dropLayout = layout.get();
     const speed = point ? calculateEdgeScrollSpeed(dropLayout, point) : 0;
-    if (speed === 0 || !dropLayout.viewport || !timeSincePreviousFrame) {
+    if (speed === 0 || !dropLayout.viewport) {
       edgeDurationMs.set(0);
       return;
     }
-    edgeDurationMs.set(edgeDurationMs.get() + timeSincePreviousFrame);
+    // `timeSincePreviousFrame` is null after each render, also in mid-drag.
+    const elapsedMs = timeSincePreviousFrame ?? 0;
+    edgeDurationMs.set(edgeDurationMs.get() + elapsedMs);
     if (edgeDurationMs.get() < EDGE_SCROLL_DELAY_MS) return;
 
     const maxOffset = Math.max(contentHeight - dropLayout.viewport.height, 0);
-    const offset = clamp(
-      listOffset.get() + speed * timeSincePreviousFrame,
-      0,
-      maxOffset
-    );
+    const offset = clamp(listOffset.get() + speed * elapsedMs, 0, maxOffset);
     if (offset === listOffset.get()) return;
     listOffset.set(offset);
     scrollTo(listRef, 0, offset, false);

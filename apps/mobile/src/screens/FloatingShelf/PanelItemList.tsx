@@ -40,11 +40,7 @@ function PanelItem({ item, isListScrollable, onPress }: PanelItemProps) {
   });
   return (
     <GestureDetector gesture={dragGesture}>
-      <Box
-        width={CELL_WIDTH}
-        collapsable={false}
-        testID={isListScrollable ? 'floating-shelf-scrollable-item' : undefined}
-      >
+      <Box width={CELL_WIDTH} collapsable={false}>
         <PressableBox
           aria-label={item.name}
           feedback="scale"
@@ -80,11 +76,13 @@ function EmptyPanel({ isLoading }: { isLoading: boolean }) {
   );
 }
 
-/** Lists the shelf's thumbnails. A drag lifts an item, and a tap previews it. */
+/** Lists the shelf's thumbnails. Each is a drag source, and a tap previews it. */
 export function PanelItemList({ gridId }: { gridId: string }) {
   const runAction = useRunAction();
   const items = useShelfItems(gridId);
-  const isAdding = useShelfStore((state) => !!state.addingCounts[gridId]);
+  const isAdding = useShelfStore((state) =>
+    Boolean(state.addingCounts[gridId])
+  );
   const loadMoreItems = useShelfStore((state) => state.loadMoreItems);
   const [previewId, setPreviewId] = useState<string | null>(null);
   const isScrollable = (items?.length ?? 0) > VISIBLE_ITEM_COUNT;
@@ -93,6 +91,7 @@ export function PanelItemList({ gridId }: { gridId: string }) {
     <Box marginHorizontal="s" marginBottom="m">
       {items?.length ? (
         <FlatList
+          testID="floating-shelf-items"
           horizontal
           data={items}
           keyExtractor={({ id }) => id}

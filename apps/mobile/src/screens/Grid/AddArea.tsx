@@ -4,26 +4,28 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 
-import { listTileSources } from '../../actions/tileDefaults';
 import { useDraggedItems } from '../../components/drag/DragProvider';
 import { DropTarget } from '../../components/drag/DropTarget';
 import { useCommands } from '../../hooks/useRuntime';
-import type { InputItem } from '../../models/inputItem';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { hasTileSource } from './hasTileSource';
 import { useAddTile } from './useAddTile';
-
-function hasTileSource(items: readonly InputItem[]) {
-  return listTileSources(items).length > 0;
-}
 
 interface AddAreaProps {
   gridId: string;
   /** Marks the area as the next step. */
   isSuggested: boolean;
+  /** Puts the icon beside the label. */
+  isSingleLine?: boolean;
   style: StyleProp<ViewStyle>;
 }
 
-export function AddArea({ gridId, isSuggested, style }: AddAreaProps) {
+export function AddArea({
+  gridId,
+  isSuggested,
+  isSingleLine = false,
+  style,
+}: AddAreaProps) {
   const { t } = useTranslation();
   const { dropOnAddArea } = useCommands();
   const navigation = useAppNavigation();
@@ -33,7 +35,7 @@ export function AddArea({ gridId, isSuggested, style }: AddAreaProps) {
     () => draggedItems !== null && !hasTileSource(draggedItems),
     [draggedItems]
   );
-  const restingEmphasis = isSuggested ? 'accent' : 'none';
+  const idleEmphasis = isSuggested ? 'accent' : 'none';
 
   return (
     <DropTarget
@@ -52,9 +54,10 @@ export function AddArea({ gridId, isSuggested, style }: AddAreaProps) {
       {({ isHovered }) => (
         <DashedArea
           flexGrow={1}
+          flexDirection={isSingleLine ? 'row' : 'column'}
           label={t('grid.addToGrid')}
           icon={Plus}
-          emphasis={isHovered ? 'active' : restingEmphasis}
+          emphasis={isHovered ? 'active' : idleEmphasis}
           isDimmed={isDimmed}
           onPress={() => navigation.navigate('AddToGrid', { gridId })}
         />

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { MenuSheet, type MenuItem } from '@tiledrop/ui';
 import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
 import ExternalLink from 'lucide-react-native/icons/external-link';
@@ -15,7 +16,7 @@ import { SOURCE_ICONS } from './sourceIcons';
 function useMenuItems(tile: Tile | undefined): MenuItem[] {
   const { t } = useTranslation();
   const { pickItemsForTile, pressTile } = useCommands();
-  const heldItems = useInputStore((state) => state.items);
+  const inputItems = useInputStore((state) => state.items);
   if (!tile) return [];
 
   const sourceItems = listItemSources(tile.steps).map((source) => ({
@@ -26,9 +27,9 @@ function useMenuItems(tile: Tile | undefined): MenuItem[] {
   }));
   const onPress = () => pressTile(tile);
 
-  if (heldItems.length > 0) {
-    const title = t('grid.chooseItems.useHeldItems', {
-      items: describeItems(heldItems),
+  if (inputItems.length > 0) {
+    const title = t('grid.chooseItems.useInputItems', {
+      items: describeItems(inputItems),
     });
     return [{ title, icon: ArrowDownToLine, onPress }, ...sourceItems];
   }
@@ -44,12 +45,13 @@ export function ChooseItemsSheet() {
     request?.target === 'tile' ? request.tileId : ''
   );
   const clearRequest = useNavigationStore((state) => state.clearRequest);
+  const isFocused = useIsFocused();
   const tile = useTile(tileId);
   const menuItems = useMenuItems(tile);
 
   return (
     <MenuSheet
-      isOpen={tile !== undefined}
+      isOpen={tile !== undefined && isFocused}
       onClose={clearRequest}
       title={tile?.label}
       subtitle={t('grid.chooseItems.subtitle')}

@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createTestApp } from '@tiledrop/dev/testing/createTestApp';
 import { pressButton } from '@tiledrop/dev/testing/pressButton';
 import { renderApp } from '@tiledrop/dev/testing/renderApp';
-import { Dimensions } from 'react-native';
+import { Dimensions, ScrollView } from 'react-native';
 import { createGestureController } from 'react-native-gesture-handler/jest-utils';
 
 import * as tileButtonModule from '../../components/TileButton';
@@ -19,35 +19,88 @@ async function renderGrid() {
   return { ...(await renderApp({ app })), zipTile };
 }
 
-function holdItems({ stores }, items) {
+function addInputItems({ stores }, items) {
   return act(() => stores.input.getState().addItems(items));
 }
 
 beforeEach(() => Dimensions.set({ window: portraitWindow }));
 afterEach(() => jest.restoreAllMocks());
 
-test('marks a tile that takes none of the held items', async () => {
+test('marks a tile that takes none of the input items', async () => {
   const app = await renderGrid();
 
-  await holdItems(app, [link]);
+  await addInputItems(app, [link]);
 
   expect(
     screen.getByLabelText('Image link, doesn’t take these items')
   ).toBeOnTheScreen();
 });
 
-test('stashes the held items on a tap on the shelf tile', async () => {
+test('adds the input items to the shelf on a tap on its tile', async () => {
   const app = await renderGrid();
-  await holdItems(app, [link, note]);
+  await addInputItems(app, [link, note]);
 
   await pressButton('Shelf, Nothing stashed');
 
   expect(await screen.findByLabelText('Shelf, 2 items')).toBeOnTheScreen();
 });
 
+test('does not open the shelf on a double tap that adds items to it', async () => {
+  const app = await renderGrid();
+  await addInputItems(app, [link]);
+  jest.spyOn(performance, 'now').mockReturnValue(performance.now());
+  await pressButton('Shelf, Nothing stashed');
+
+  await pressButton('Shelf, 1 item');
+
+  expect(screen.queryByTestId('shelf-sheet')).toBeNull();
+});
+
+test('does not ask for more items on a double tap that runs a tile', async () => {
+  const app = await renderGrid();
+  await addInputItems(app, [app.files.addFile({ name: 'a.pdf' })]);
+  jest.spyOn(performance, 'now').mockReturnValue(performance.now());
+  await pressButton('Zip');
+  await screen.findByTestId('toast');
+
+  await pressButton('Zip');
+
+  expect(screen.queryByText('Choose what to drop on it')).toBeNull();
+});
+
+test('makes a tile of a link in the input bar without a drag', async () => {
+  const app = await renderGrid();
+  await addInputItems(app, [link]);
+  await pressButton('Ready to drop: 1 link');
+
+  await pressButton('Add to Grid');
+
+  expect(await screen.findByDisplayValue('example.org')).toBeOnTheScreen();
+});
+
+test('does not interrupt a swipe when the footer changes height', async () => {
+  await renderGrid();
+  const pager = screen.getByTestId('grid-pager');
+  await fireEvent(pager, 'contentSizeChange', 390, 560);
+  ScrollView.prototype.scrollTo.mockClear();
+
+  await fireEvent(pager, 'contentSizeChange', 390, 490);
+
+  expect(ScrollView.prototype.scrollTo).not.toHaveBeenCalled();
+});
+
+test('hides the grid menu when a link opens another screen', async () => {
+  const { services } = await renderGrid();
+  await pressButton('Grid 1, switch grid');
+
+  await act(() => services.entryPoints.openDeepLink('tiledrop://tasks'));
+
+  expect(screen.queryByText('Manage grids')).toBeNull();
+});
+
 test('removes one item from the input bar', async () => {
   const app = await renderGrid();
-  await holdItems(app, [link, note]);
+  await addInputItems(app, [link, note]);
 
   await pressButton('Ready to drop: 2 items');
   await pressButton('Remove Buy leeks');
@@ -57,7 +110,7 @@ test('removes one item from the input bar', async () => {
 
 test('ends a drag when a rotation replaces its source', async () => {
   const app = await renderGrid();
-  await holdItems(app, [link]);
+  await addInputItems(app, [link]);
   const gesture = createGestureController('input-bar-drag');
   await act(() => {
     gesture.begin();
@@ -79,7 +132,7 @@ test('leaves edit mode when items arrive in the input bar', async () => {
   await fireEvent(screen.getByLabelText('Zip'), 'longPress');
   expect(screen.getByText('Done')).toBeOnTheScreen();
 
-  await holdItems(app, [link]);
+  await addInputItems(app, [link]);
 
   expect(screen.getByTestId('input-bar')).toBeOnTheScreen();
 });

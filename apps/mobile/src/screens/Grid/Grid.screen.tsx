@@ -19,10 +19,10 @@ export function GridScreen() {
   const hasOpenOverlay = useHasOpenOverlay();
   const dragOrigin = useDragOrigin();
   // The shelf sheet is lowered during a drag from it; others cover the tiles.
-  const isExposed =
+  const isInteractive =
     isFocused && (!hasOpenOverlay || dragOrigin === 'shelfSheet');
 
-  const { isEditing, startEditing, stopEditing } = useEditMode(isExposed);
+  const { isEditing, startEditing, stopEditing } = useEditMode(isInteractive);
 
   const header = (
     <GridHeader
@@ -41,7 +41,7 @@ export function GridScreen() {
   );
 
   return (
-    <DropZone isEnabled={isExposed}>
+    <DropZone isEnabled={isInteractive}>
       {layout.hasSidePanel ? (
         <SidePanelScreen header={header} controls={controls}>
           {pager}

@@ -1,4 +1,4 @@
-import { Box, Text } from '@tiledrop/ui';
+import { Box, Text, useTheme } from '@tiledrop/ui';
 import { useTranslation } from 'react-i18next';
 
 import { useActiveGridId, useGridTiles } from '../../hooks/selectorHooks';
@@ -19,10 +19,11 @@ interface GridControlsProps {
 /** Stacks the controls that stay in view while the tiles scroll. */
 export function GridControls({ isEditing, failures }: GridControlsProps) {
   const { t } = useTranslation();
+  const { spacing } = useTheme();
   const gridId = useActiveGridId();
   const hasTiles = useGridTiles(gridId).length > 0;
-  const { hasNarrowControls } = useGridLayout();
-  const minHeight = hasNarrowControls ? 64 : 80;
+  const { hasCompactControls } = useGridLayout();
+  const minHeight = hasCompactControls ? 64 : 80;
 
   if (isEditing) {
     return (
@@ -33,7 +34,12 @@ export function GridControls({ isEditing, failures }: GridControlsProps) {
           </Text>
         )}
         <NewTileStrip gridId={gridId} />
-        <AddArea gridId={gridId} isSuggested style={{ minHeight }} />
+        <AddArea
+          gridId={gridId}
+          isSuggested
+          isSingleLine
+          style={{ minHeight: minHeight - spacing.l }}
+        />
       </>
     );
   }

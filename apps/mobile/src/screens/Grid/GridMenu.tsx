@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { Box, Divider, ListRow, RadioRow, Sheet } from '@tiledrop/ui';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -23,6 +24,7 @@ interface GridMenuProps {
 export function GridMenu({ isOpen, onClose, onStartEditing }: GridMenuProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const isFocused = useIsFocused();
   const grids = useGridStore((state) => state.grids);
   const tilesByGridId = useTileStore((state) => state.tilesByGridId);
   const activeGridId = useActiveGridId();
@@ -41,7 +43,11 @@ export function GridMenu({ isOpen, onClose, onStartEditing }: GridMenuProps) {
 
   return (
     <>
-      <Sheet isOpen={isOpen} onClose={onClose} title={t('grid.menu.title')}>
+      <Sheet
+        isOpen={isOpen && isFocused}
+        onClose={onClose}
+        title={t('grid.menu.title')}
+      >
         {grids.map(({ id, name }) => (
           <RadioRow
             key={id}
@@ -74,7 +80,7 @@ export function GridMenu({ isOpen, onClose, onStartEditing }: GridMenuProps) {
         ))}
       </Sheet>
       <GridNameDialog
-        isOpen={isNamingGrid}
+        isOpen={isNamingGrid && isFocused}
         onClose={() => setIsNamingGrid(false)}
         onCreated={selectGrid}
       />

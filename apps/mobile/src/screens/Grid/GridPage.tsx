@@ -75,6 +75,7 @@ export const GridPage = memo(function GridPage({
           initialNumToRender={layout.maxVisibleRowCount}
           windowSize={getWindowSize()}
           removeClippedSubviews={false}
+          scrollsToTop={isActive}
           onScroll={onScroll}
           getItemLayout={(_, rowIndex) => ({
             index: rowIndex,

@@ -13,6 +13,7 @@ import {
 } from '../../components/drag/useDragSource';
 import { TileButton } from '../../components/TileButton';
 import { useTileStatus } from '../../hooks/selectorHooks';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useCommands } from '../../hooks/useRuntime';
 import type { InputItem } from '../../models/inputItem';
 import { getActionType, type Tile } from '../../models/tile';
@@ -21,6 +22,7 @@ import { DropRing } from './DropRing';
 import { TileActivity } from './TileActivity';
 import { TileShift } from './TileShift';
 import type { GridLayout } from './useGridLayout';
+import { useTileAccessibilityActions } from './useTileAccessibilityActions';
 
 interface GridTileProps {
   tile: Tile;
@@ -53,6 +55,7 @@ export const GridTile = memo(function GridTile({
   const { t } = useTranslation();
   const commands = useCommands();
   const navigation = useAppNavigation();
+  const guardDoubleTap = useDoubleTapGuard();
   const dropStatus = useTileStatus(tile, true);
   const gesture = useDragSource({
     activation: 'longPress',
@@ -62,6 +65,13 @@ export const GridTile = memo(function GridTile({
 
   const openEditor = () =>
     navigation.navigate('TileEditor', { tileId: tile.id });
+  const pressTile = () => guardDoubleTap(() => commands.pressTile(tile));
+  const accessibilityProps = useTileAccessibilityActions({
+    isFirst: index === 0,
+    isLast,
+    onEdit: openEditor,
+    onMoveBy: (indexOffset) => onMove(tile.id, index + indexOffset),
+  });
 
   function describeDrop() {
     if (dropStatus === 'locked') return t('grid.dropHints.locked');
@@ -70,22 +80,6 @@ export const GridTile = memo(function GridTile({
       ? t('grid.dropHints.chain', { label: tile.label })
       : t(`actions.types.${getActionType(tile)}.dropHint`);
   }
-
-  const screenReaderActions = (
-    [
-      { name: 'edit', isAvailable: true, run: openEditor },
-      {
-        name: 'moveEarlier',
-        isAvailable: index > 0,
-        run: () => onMove(tile.id, index - 1),
-      },
-      {
-        name: 'moveLater',
-        isAvailable: !isLast,
-        run: () => onMove(tile.id, index + 1),
-      },
-    ] as const
-  ).filter(({ isAvailable }) => isAvailable);
 
   return (
     <DropTarget
@@ -123,20 +117,10 @@ export const GridTile = memo(function GridTile({
                 items={items}
                 iconSize={layout.iconSize}
                 isHighlighted={target.isHovered && !isEditing}
-                onPress={
-                  isEditing ? openEditor : () => commands.pressTile(tile)
-                }
+                onPress={isEditing ? openEditor : pressTile}
                 onLongPress={onStartEditing}
                 delayLongPress={DRAG_LONG_PRESS_MS}
-                accessibilityActions={screenReaderActions.map(({ name }) => ({
-                  name,
-                  label: t(`grid.tile.${name}`),
-                }))}
-                onAccessibilityAction={({ nativeEvent }) =>
-                  screenReaderActions
-                    .find(({ name }) => name === nativeEvent.actionName)
-                    ?.run()
-                }
+                {...accessibilityProps}
                 renderIcon={(icon) => (
                   <DropRing
                     target={target}

@@ -9,13 +9,13 @@ import { InputBar } from './InputBar';
 import { InputSheet } from './InputSheet';
 import { SourceButtons } from './SourceButtons';
 
-/** Shows the input bar while the user holds or drags items, else the pickers. */
+/** Shows the input bar while there are input or dragged items, else the pickers. */
 export function InputArea() {
   const { t } = useTranslation();
-  const heldItems = useInputStore((state) => state.items);
-  const items = useDraggedItems() ?? heldItems;
+  const inputItems = useInputStore((state) => state.items);
+  const items = useDraggedItems() ?? inputItems;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  if (isSheetOpen && heldItems.length === 0) setIsSheetOpen(false);
+  if (isSheetOpen && inputItems.length === 0) setIsSheetOpen(false);
 
   const byteCount = sumItemBytes(items);
   const summary =

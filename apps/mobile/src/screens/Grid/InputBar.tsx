@@ -1,4 +1,11 @@
-import { Box, IconButton, PressableBox, Text } from '@tiledrop/ui';
+import {
+  Box,
+  IconButton,
+  PressableBox,
+  Text,
+  useAnnouncement,
+  useIsLargeText,
+} from '@tiledrop/ui';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -12,16 +19,12 @@ import { useInputStore } from '../../hooks/storeHooks';
 import type { InputItem } from '../../models/inputItem';
 import { ItemThumbnails } from './ItemThumbnails';
 
-function InputHint({ isDragging }: { isDragging: boolean }) {
+function InputHint() {
   const { t } = useTranslation();
+  const isDragging = useDragOrigin() !== null;
   const dropHint = useDragStore((state) => state.hint);
   return (
-    <Text
-      variant="detail"
-      color="accent"
-      numberOfLines={1}
-      adjustsFontSizeToFit
-    >
+    <Text variant="detail" color="accent" numberOfLines={2}>
       {dropHint ??
         t(isDragging ? 'grid.inputBar.dragHint' : 'grid.inputBar.hint')}
     </Text>
@@ -34,11 +37,13 @@ interface InputBarProps {
   onPress: () => void;
 }
 
-/** Shows the items that the user holds, and is the handle that drags them. */
+/** Shows the input items, and is the handle that drags them. */
 export function InputBar({ items, summary, onPress }: InputBarProps) {
   const { t } = useTranslation();
   const clearItems = useInputStore((state) => state.clearItems);
-  const isDragging = useDragOrigin() !== null;
+  const hasThumbnails = !useIsLargeText();
+  const label = t('grid.inputBar.label', { summary });
+  useAnnouncement(label);
   const gesture = useDragSource({
     activation: 'immediate',
     getPayload: () => ({ kind: 'items', origin: 'inputBar', items }),
@@ -58,7 +63,7 @@ export function InputBar({ items, summary, onPress }: InputBarProps) {
         backgroundColor="accentSurface"
       >
         <PressableBox
-          aria-label={t('grid.inputBar.label', { summary })}
+          aria-label={label}
           accessibilityHint={t('grid.inputBar.accessibilityHint')}
           flex={1}
           flexDirection="row"
@@ -66,15 +71,16 @@ export function InputBar({ items, summary, onPress }: InputBarProps) {
           gap="s"
           paddingStart="m"
           paddingVertical="m"
-          feedback={isDragging ? 'none' : 'opacity'}
           onPress={onPress}
         >
-          <ItemThumbnails items={items} ringColor="accentSurface" />
+          {hasThumbnails && (
+            <ItemThumbnails items={items} ringColor="accentSurface" />
+          )}
           <Box flex={1}>
             <Text variant="bodyStrong" numberOfLines={1}>
               {summary}
             </Text>
-            <InputHint isDragging={isDragging} />
+            <InputHint />
           </Box>
         </PressableBox>
         <IconButton

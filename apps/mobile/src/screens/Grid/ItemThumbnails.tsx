@@ -14,8 +14,8 @@ interface ItemThumbnailsProps {
 
 /** Overlaps the thumbnails of the first few `items`. */
 export function ItemThumbnails({ items, ringColor }: ItemThumbnailsProps) {
-  const { hasNarrowControls } = useGridLayout();
-  const thumbnailCount = hasNarrowControls ? 1 : MAX_THUMBNAIL_COUNT;
+  const { hasCompactControls } = useGridLayout();
+  const thumbnailCount = hasCompactControls ? 1 : MAX_THUMBNAIL_COUNT;
   return (
     <ThumbnailStack ringColor={ringColor}>
       {items.slice(0, thumbnailCount).map((item, index) => (

@@ -10,6 +10,7 @@ import {
   useNavigationStore,
   useShelfStore,
 } from '../../hooks/storeHooks';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useCommands } from '../../hooks/useRuntime';
 import { describeItemCount } from '../../i18n/itemText';
 import {
@@ -21,10 +22,11 @@ import {
 export function ShelfTile({ gridId }: { gridId: string }) {
   const { t } = useTranslation();
   const { dropOnShelf } = useCommands();
+  const guardDoubleTap = useDoubleTapGuard();
   const requestNavigation = useNavigationStore(
     (state) => state.requestNavigation
   );
-  const heldItems = useInputStore((state) => state.items);
+  const inputItems = useInputStore((state) => state.items);
   const isDragging = useDragOrigin() !== null;
   const isAdding = useShelfStore((state) =>
     Boolean(state.addingCounts[gridId])
@@ -34,13 +36,14 @@ export function ShelfTile({ gridId }: { gridId: string }) {
     .slice(0, MAX_THUMBNAIL_COUNT)
     .map(({ content }) => content);
 
-  const hasHeldItems = heldItems.length > 0;
+  const hasInputItems = inputItems.length > 0;
   const summary =
     itemCount > 0 ? describeItemCount(itemCount) : t('grid.shelf.empty');
   const tapHint =
-    hasHeldItems && !isDragging ? t('grid.shelf.tapHint') : undefined;
+    hasInputItems && !isDragging ? t('grid.shelf.tapHint') : undefined;
   const notice = isAdding ? t('grid.shelf.adding') : tapHint;
   const openShelf = () => requestNavigation({ target: 'shelf' });
+  const dropInputItems = () => dropOnShelf(gridId, inputItems);
 
   return (
     <DropTarget
@@ -65,10 +68,12 @@ export function ShelfTile({ gridId }: { gridId: string }) {
           borderWidth={2}
           borderColor={isHovered ? 'accent' : 'surface'}
           backgroundColor={isHovered ? 'accentSurface' : 'surface'}
-          onPress={
-            hasHeldItems ? () => dropOnShelf(gridId, heldItems) : openShelf
+          onPress={() =>
+            guardDoubleTap(hasInputItems ? dropInputItems : openShelf)
           }
           onLongPress={openShelf}
+          accessibilityActions={[{ name: 'open', label: t('grid.shelf.open') }]}
+          onAccessibilityAction={openShelf}
         >
           {newestItems.length > 0 ? (
             <ItemThumbnails

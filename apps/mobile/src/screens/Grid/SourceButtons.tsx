@@ -4,24 +4,23 @@ import { useTranslation } from 'react-i18next';
 
 import type { ItemSource } from '../../actions/chain';
 import { useInputStore } from '../../hooks/storeHooks';
-import { useRunAction } from '../../hooks/useRunAction';
+import { useRunExclusiveAction } from '../../hooks/useRunExclusiveAction';
 import { SOURCE_ICONS } from './sourceIcons';
 
 /** Shows a row of buttons that add items to the input bar. */
 export function SourceButtons({ sources }: { sources: readonly ItemSource[] }) {
   const { t } = useTranslation();
   const addPickedItems = useInputStore((state) => state.addPickedItems);
-  const runAction = useRunAction();
+  const [runAction, isPicking] = useRunExclusiveAction();
   // Icons would wrap enlarged labels onto a row that the tiles need.
   const hasIcons = !useIsLargeText();
-  const [pendingSource, setPendingSource] = useState<ItemSource | null>(null);
+  const [lastSource, setLastSource] = useState<ItemSource | null>(null);
 
-  async function pickItems(source: ItemSource) {
-    if (pendingSource) return;
-    setPendingSource(source);
-    await runAction(() => addPickedItems(source));
-    setPendingSource(null);
-  }
+  const pickItems = (source: ItemSource) =>
+    runAction(() => {
+      setLastSource(source);
+      return addPickedItems(source);
+    });
 
   return (
     <ButtonRow>
@@ -32,7 +31,7 @@ export function SourceButtons({ sources }: { sources: readonly ItemSource[] }) {
           size="medium"
           icon={hasIcons ? SOURCE_ICONS[source] : undefined}
           label={t(`grid.sources.${source}`)}
-          isLoading={source === pendingSource}
+          isLoading={isPicking && source === lastSource}
           onPress={() => pickItems(source)}
         />
       ))}

@@ -1,11 +1,13 @@
 import { Box, CornerBadge, ProgressRing } from '@tiledrop/ui';
 import Check from 'lucide-react-native/icons/check';
+import Clock from 'lucide-react-native/icons/clock';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { useTileProgress } from '../../hooks/selectorHooks';
+import { useQueueStore } from '../../hooks/storeHooks';
 import { useRuntime } from '../../hooks/useRuntime';
 import type { Tile } from '../../models/tile';
 
@@ -39,8 +41,12 @@ function useHasJustSucceeded(tileId: string) {
 export function TileActivity({ tile }: { tile: Tile }) {
   const { t } = useTranslation();
   const progress = useTileProgress(tile.id);
+  const isWaiting = useQueueStore(
+    ({ summary }) => progress !== null && summary.waitReason === 'network'
+  );
   const hasJustSucceeded = useHasJustSucceeded(tile.id);
 
+  if (isWaiting) return <CornerBadge icon={Clock} tone="warning" />;
   if (progress !== null) {
     return (
       <Box

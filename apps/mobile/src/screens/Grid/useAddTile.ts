@@ -1,7 +1,5 @@
-import { useRef } from 'react';
-
 import type { TileSource } from '../../actions/tileDefaults';
-import { useRunAction } from '../../hooks/useRunAction';
+import { useRunExclusiveAction } from '../../hooks/useRunExclusiveAction';
 import { useServices, useStores } from '../../hooks/useRuntime';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 
@@ -13,18 +11,15 @@ export function useAddTile(gridId: string) {
   const { pickers } = useServices();
   const { tiles } = useStores();
   const navigation = useAppNavigation();
-  const runAction = useRunAction();
-  const isAddingRef = useRef(false);
+  const [runAction] = useRunExclusiveAction();
 
   return async function addTile(source: TileSource | null) {
-    if (isAddingRef.current || !navigation.isFocused()) return;
-    isAddingRef.current = true;
+    if (!navigation.isFocused()) return;
     await runAction(async () => {
       const chosenSource = source ?? (await pickers.pickDirectory());
       if (!chosenSource) return;
       const tileId = await tiles.getState().createTile(gridId, chosenSource);
       navigation.navigate('TileEditor', { tileId, isNew: true });
     });
-    isAddingRef.current = false;
   };
 }

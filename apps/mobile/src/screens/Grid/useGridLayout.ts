@@ -4,6 +4,7 @@ import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_TILE_FONT_SCALE } from '../../components/TileButton';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 
 export const COLUMN_COUNT = 4;
 export const SIDE_PANEL_WIDTH = 300;
@@ -15,9 +16,9 @@ const LABEL_HEIGHT = 32;
 export type GridLayout = ReturnType<typeof useGridLayout>;
 
 function getTileMetrics(pageWidth: number) {
-  if (pageWidth < 360) return { iconSize: 56, sidePadding: 8, rowGap: 12 };
+  if (pageWidth < 360) return { iconSize: 56, sidePadding: 8, rowGap: 16 };
   if (pageWidth < sizes.maxContentWidth) {
-    return { iconSize: sizes.tile, sidePadding: 10, rowGap: 14 };
+    return { iconSize: sizes.tile, sidePadding: 10, rowGap: 16 };
   }
   return { iconSize: 84, sidePadding: 0, rowGap: 24 };
 }
@@ -26,6 +27,7 @@ function getTileMetrics(pageWidth: number) {
 export function useGridLayout() {
   const { width, height, fontScale } = useWindowDimensions();
   const insets = useSafeAreaInsets();
+  const isCompact = useIsCompactLayout();
   const safeWidth = width - insets.left - insets.right;
 
   return useMemo(() => {
@@ -40,7 +42,7 @@ export function useGridLayout() {
     const rowHeight = Math.round(iconSize + labelHeight + rowGap);
     return {
       hasSidePanel,
-      hasNarrowControls: hasSidePanel || safeWidth / fontScale < 360,
+      hasCompactControls: hasSidePanel || isCompact,
       pageWidth,
       pagePadding: (pageWidth - rowWidth) / 2,
       iconSize,
@@ -48,5 +50,5 @@ export function useGridLayout() {
       rowHeight,
       maxVisibleRowCount: Math.ceil(height / rowHeight),
     };
-  }, [fontScale, height, safeWidth]);
+  }, [fontScale, height, isCompact, safeWidth]);
 }

@@ -16,7 +16,7 @@ export function GridChooser() {
   const grids = useGridStore((state) => state.grids);
   const activeGridId = useActiveGridId();
   const selectGrid = useSettingsStore((state) => state.selectGrid);
-  const scrollView = useRef<ComponentRef<typeof ScrollView>>(null);
+  const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
 
   if (grids.length < 2) return null;
 
@@ -35,14 +35,14 @@ export function GridChooser() {
   }
 
   const scrollToChip = ({ nativeEvent }: LayoutChangeEvent) =>
-    scrollView.current?.scrollTo({
+    scrollViewRef.current?.scrollTo({
       x: Math.max(0, nativeEvent.layout.x - sizes.touchTarget),
       animated: false,
     });
 
   return (
     <ScrollView
-      ref={scrollView}
+      ref={scrollViewRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       style={{ marginHorizontal: -gutter }}

@@ -23,6 +23,7 @@ import { isShelfContent } from '../../models/shelfItem';
 import type { Tile } from '../../models/tile';
 
 const COLUMN_WIDTH = '25%';
+const ICON_WIDTH_RATIO = 0.175;
 
 interface ShareTargetsProps {
   items: readonly InputItem[];
@@ -36,12 +37,14 @@ export function ShareTargets({ items, isLocked, onChoose }: ShareTargetsProps) {
   const { width } = useWindowDimensions();
   const gridId = useActiveGridId();
   const gridTiles = useGridTiles(gridId);
-  const isAdding = useShelfStore((state) => !!state.addingCounts[gridId]);
+  const isAdding = useShelfStore((state) =>
+    Boolean(state.addingCounts[gridId])
+  );
   const tiles = useMemo(
     () => gridTiles.filter(({ steps }) => acceptsItems(steps, items)),
     [gridTiles, items]
   );
-  const iconSize = Math.min(sizes.tile, Math.round(width * 0.175));
+  const iconSize = Math.min(sizes.tile, Math.round(width * ICON_WIDTH_RATIO));
 
   const renderIcon = (icon: ReactNode) => (
     <Box>

@@ -7,7 +7,7 @@ import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 
 import { useGridStore } from '../../hooks/storeHooks';
-import { useIsCompactLayout } from './useIsCompactLayout';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useShelfActions } from './useShelfActions';
 
 interface SelectionHeaderProps {

@@ -5,8 +5,8 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 
 import { useShelfStore } from '../../hooks/storeHooks';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useRunAction } from '../../hooks/useRunAction';
-import { useIsCompactLayout } from './useIsCompactLayout';
 import { useShelfActions } from './useShelfActions';
 
 interface ShelfFooterProps {
@@ -36,7 +36,7 @@ export function ShelfFooter({ gridId, onSelect, onClear }: ShelfFooterProps) {
         size="medium"
         icon={hasIcons ? LayoutGrid : undefined}
         label={t('shelf.sendAll')}
-        accessibilityHint={t('shelf.sendToTile')}
+        aria-label={t('shelf.sendAllLabel')}
         onPress={() => runAction(() => listItemIds(gridId).then(sendToTile))}
       />
       <Button

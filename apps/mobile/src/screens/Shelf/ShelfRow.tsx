@@ -8,10 +8,10 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { useDragSource } from '../../components/drag/useDragSource';
 import { ItemThumbnail } from '../../components/ItemThumbnail';
 import { useShelfStore } from '../../hooks/storeHooks';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { describeShelfItem } from '../../i18n/shelfText';
 import type { ShelfItem } from '../../models/shelfItem';
 import { SystemDragHandle } from './SystemDragHandle';
-import { useIsCompactLayout } from './useIsCompactLayout';
 import { useShelfActions } from './useShelfActions';
 
 interface ShelfRowProps {
