@@ -185,3 +185,9 @@ body::after {
 #root img {
   pointer-events: none;
 }
+
+/* A phone's text input has no focus ring and no intrinsic minimum width. */
+#root :is(input, textarea) {
+  min-width: 0;
+  outline: none;
+}

@@ -120,6 +120,46 @@ test('leaves no file behind after testing an SFTP connection', async ({
   expect(await listUploads('sftp')).toEqual([]);
 });
 
+test('reports a wrong password on Save once the server is trusted', async ({
+  page,
+  launchApp,
+}) => {
+  const { sftp } = await createLocalDestinations();
+  await launchApp(
+    createSftpSeed({
+      ...sftp,
+      hostKey: null,
+      secret: { password: 'incorrect' },
+    })
+  );
+  await openSettings(page, 'Destinations', sftp.name);
+
+  await tapButton(page, 'Save');
+  await tapButton(page, 'Trust this server');
+
+  await expect(page.getByRole('alert')).toContainText(/user name or password/);
+});
+
+test('retries a failed upload once its password is corrected', async ({
+  page,
+  launchApp,
+}) => {
+  const { sftp, readUpload } = await createLocalDestinations();
+  const phone = await launchApp(
+    createSftpSeed({ ...sftp, secret: { password: 'incorrect' } })
+  );
+  await tapButton(page, 'Tasks');
+  await phone.submitItems(sftp.name, [file]);
+  await tapButton(page, 'Edit destination');
+  await tapButton(page, /Replace$/);
+  await fillFields(page, { Password: sftp.secret.password });
+
+  await tapButton(page, 'Save');
+
+  await expect(page.getByTestId('task')).toContainText('Done');
+  expect(await readUpload('sftp', file.name)).toEqual(content);
+});
+
 test('fails once with a wrong password', async ({ page, launchApp }) => {
   const { sftp } = await createLocalDestinations();
   const phone = await launchApp(

@@ -68,16 +68,16 @@ export function HostKeySheet({
     >
       {challenge && (
         <CardList>
+          <FingerprintRow
+            label={t(`destinations.hostKey.${variant}.presented`)}
+            hostKey={challenge.presentedKey}
+          />
           {challenge.pinnedKey && (
             <FingerprintRow
               label={t('destinations.hostKey.pinned')}
               hostKey={challenge.pinnedKey}
             />
           )}
-          <FingerprintRow
-            label={t(`destinations.hostKey.${variant}.presented`)}
-            hostKey={challenge.presentedKey}
-          />
         </CardList>
       )}
     </ConfirmSheet>

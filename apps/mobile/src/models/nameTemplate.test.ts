@@ -1,4 +1,4 @@
-import { previewNameTemplate } from './nameTemplate';
+import { insertTemplateText, previewNameTemplate } from './nameTemplate';
 
 const DATE = new Date(2026, 2, 7, 9, 15, 30);
 
@@ -14,4 +14,14 @@ test.each([
   ['../{name}', null],
 ])('renders %j as %j', (template, expectedPath) => {
   expect(previewNameTemplate(template, DATE)).toBe(expectedPath);
+});
+
+test.each([
+  ['{date}', 0, '{name}', '{date}-{name}'],
+  ['{random}', 6, '{name}', '{name}-{random}'],
+  ['/', 7, '{year}-{name}', '{year}/{name}'],
+])('inserts %s at index %i of %s', (text, index, template, expected) => {
+  const selection = { start: index, end: index };
+
+  expect(insertTemplateText(template, selection, text).template).toBe(expected);
 });

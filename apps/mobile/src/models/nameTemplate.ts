@@ -100,3 +100,23 @@ export function previewNameTemplate(
   });
   return [...directoryNames, name].join('/');
 }
+
+/**
+ * Replaces `selection` with a token or a slash. A hyphen separates tokens that
+ * would touch, and a slash replaces the hyphen before it.
+ */
+export function insertTemplateText(
+  template: string,
+  selection: { start: number; end: number },
+  text: string
+): { template: string; caretIndex: number } {
+  const head = template.slice(0, selection.start);
+  const tail = template.slice(selection.end);
+  const prefix = head.endsWith('}') ? '-' : '';
+  const suffix = tail.startsWith('{') ? '-' : '';
+  const newHead =
+    text === '/'
+      ? head.replace(/-$/, '') + text
+      : head + prefix + text + suffix;
+  return { template: newHead + tail, caretIndex: newHead.length };
+}

@@ -5,8 +5,7 @@ import type { Step } from './step';
 import type { TaskResult } from './taskItem';
 import type { TileAppearance } from './tile';
 
-export type TaskState =
-  'queued' | 'running' | 'succeeded' | 'failed' | 'cancelled';
+type TaskState = 'queued' | 'running' | 'succeeded' | 'failed' | 'cancelled';
 
 export type WaitReason =
   'capacity' | 'network' | 'retry' | 'foreground' | 'subscription';
@@ -85,6 +84,11 @@ const DESTINATION_FAILURE_CODES = new Set([
   'secretMissing',
 ]);
 
+/** Returns whether only a change to the destination resolves `failure`. */
+export function isDestinationFailure({ code, serverCode }: Failure): boolean {
+  return DESTINATION_FAILURE_CODES.has(serverCode ?? code);
+}
+
 /** Returns the fix to offer for a failed task. */
 export function getTaskRemedy(task: Task): TaskRemedy | null {
   const { failure } = task;
@@ -92,7 +96,5 @@ export function getTaskRemedy(task: Task): TaskRemedy | null {
   if (failure.code === 'directoryAccessLost') return 'chooseDirectory';
   if (failure.code === 'destinationMissing') return 'editTile';
   if (failure.hostKeyChallenge) return 'confirmHostKey';
-  return DESTINATION_FAILURE_CODES.has(failure.serverCode ?? failure.code)
-    ? 'editDestination'
-    : 'retry';
+  return isDestinationFailure(failure) ? 'editDestination' : 'retry';
 }

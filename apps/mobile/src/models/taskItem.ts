@@ -5,7 +5,7 @@ import type { Link } from './link';
 
 const PREVIEW_ITEM_COUNT = 3;
 
-export type TaskItemState =
+type TaskItemState =
   'pending' | 'succeeded' | 'skipped' | 'failed' | 'cancelled';
 
 export type ItemOutcome =
@@ -66,8 +66,10 @@ export interface TaskResult {
   failedCount: number;
   linkCount: number;
   fileCount: number;
-  shelvedCount: number;
   deletableCount: number;
+  /** The outcome and the notes that all succeeded items share. */
+  commonOutcome: ItemOutcome | null;
+  commonNotes: ItemNote[];
   /** The first results, so that a list of tasks needs no further query. */
   previewItems: ItemResult[];
 }
@@ -107,6 +109,31 @@ export function listLinks(results: readonly ItemResult[]): Link[] {
   return results.flatMap(({ link }) => link ?? []);
 }
 
+function findCommonResult(results: readonly ItemResult[]) {
+  const { outcome = null, notes = [] } = results[0] ?? {};
+  return {
+    commonOutcome: results.every((result) => result.outcome === outcome)
+      ? outcome
+      : null,
+    commonNotes: notes.filter((note) =>
+      results.every((result) => result.notes.includes(note))
+    ),
+  };
+}
+
+/** Returns the first results, among them the first failure if there is one. */
+function selectPreviewItems(results: readonly ItemResult[]): ItemResult[] {
+  const items = results
+    .filter(({ outcome }) => outcome !== 'archived')
+    .filter(
+      ({ state, failure, link }) => state === 'succeeded' || failure || link
+    );
+  const failedItem = items.find(({ state }) => state === 'failed');
+  return failedItem && items.indexOf(failedItem) >= PREVIEW_ITEM_COUNT
+    ? [...items.slice(0, PREVIEW_ITEM_COUNT - 1), failedItem]
+    : items.slice(0, PREVIEW_ITEM_COUNT);
+}
+
 export function summarizeResults(results: readonly ItemResult[]): TaskResult {
   const countState = (state: TaskItemState) =>
     results.filter((result) => result.state === state).length;
@@ -116,14 +143,8 @@ export function summarizeResults(results: readonly ItemResult[]): TaskResult {
     failedCount: countState('failed'),
     linkCount: listLinks(results).length,
     fileCount: results.filter(({ file }) => file).length,
-    shelvedCount: results.filter(({ outcome }) => outcome === 'savedToShelf')
-      .length,
+    ...findCommonResult(results.filter(({ state }) => state === 'succeeded')),
     deletableCount: results.filter(({ isDeletable }) => isDeletable).length,
-    previewItems: results
-      .filter(({ outcome }) => outcome !== 'archived')
-      .filter(
-        ({ state, failure, link }) => state === 'succeeded' || failure || link
-      )
-      .slice(0, PREVIEW_ITEM_COUNT),
+    previewItems: selectPreviewItems(results),
   };
 }

@@ -6,12 +6,13 @@ import {
   SearchField,
   SegmentedControl,
 } from '@tiledrop/ui';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { getAction } from '../../actions/registry';
 import type { TileSource } from '../../actions/tileDefaults';
+import { useReturnHandler } from '../../components/useReturnHandler';
 import { useGrid, useIsFeatureLocked } from '../../hooks/selectorHooks';
 import { useTileStore } from '../../hooks/storeHooks';
 import { useRunExclusiveAction } from '../../hooks/useRunExclusiveAction';
@@ -38,7 +39,6 @@ export function AddToGridScreen({
   const [runAction] = useRunExclusiveAction();
   const [kind, setKind] = useState<TileKind>('action');
   const [appQuery, setAppQuery] = useState('');
-  const lockedActionType = useRef<ActionType | null>(null);
 
   async function addTile(source: TileSource) {
     if (!navigation.isFocused()) return;
@@ -47,25 +47,19 @@ export function AddToGridScreen({
     navigation.navigate('TileEditor', { tileId, isNew: true });
   }
 
+  const addOnReturn = useReturnHandler((actionType: ActionType) => {
+    if (!arePaidActionsLocked)
+      void runAction(() => addTile({ kind: 'action', actionType }));
+  });
+
   function addActionTile(actionType: ActionType) {
     if (getAction(actionType).isPaid && arePaidActionsLocked) {
-      lockedActionType.current = actionType;
+      addOnReturn(actionType);
       navigation.navigate('Subscription');
     } else {
       void runAction(() => addTile({ kind: 'action', actionType }));
     }
   }
-
-  // Continues with the action that led to Subscription, if it is now unlocked.
-  const resumeLockedAction = useEffectEvent(() => {
-    const actionType = lockedActionType.current;
-    lockedActionType.current = null;
-    if (actionType && !arePaidActionsLocked) addActionTile(actionType);
-  });
-  useEffect(
-    () => navigation.addListener('focus', () => resumeLockedAction()),
-    [navigation]
-  );
 
   function addDirectoryTile() {
     void runAction(async () => {

@@ -12,6 +12,7 @@ import {
   type DestinationFormValues,
 } from '../../models/destinationForm';
 import type { HostKeyChallenge } from '../../models/failure';
+import { isDestinationFailure } from '../../models/task';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { logUnexpectedError, toFailure } from '../../services/failures';
 
@@ -36,7 +37,7 @@ export function useDestinationCommands(
     (state) => state
   );
   const isOnline = useQueueStore((state) => state.isOnline);
-  const { control, getValues, handleSubmit, setValue } =
+  const { control, getFieldState, getValues, handleSubmit, setValue } =
     useFormContext<DestinationFormValues>();
   const currentValuesJson = JSON.stringify(useWatch({ control }));
   const [activeCommand, setActiveCommand] = useState<Command | null>(null);
@@ -48,11 +49,16 @@ export function useDestinationCommands(
   const isResultCurrent = result?.valuesJson === currentValuesJson;
 
   async function saveValues(values: DestinationFormValues) {
-    // Without a pinned key the first upload would fail. A server that is
-    // unreachable does not prevent saving.
-    if (isOnline && needsHostKey(values) && !isResultCurrent) {
+    // The first contact pins the host key and checks the login. Neither an
+    // unreachable server nor a result that is on screen prevents saving.
+    const isFirstContact =
+      needsHostKey(values) || getFieldState('trustedHost').isDirty;
+    const isResultShown = result?.valuesJson === JSON.stringify(getValues());
+    if (isOnline && isFirstContact && !isResultShown) {
       await testConnection(destinationId, values).catch((error: unknown) => {
-        if (toFailure(error).hostKeyChallenge) throw error;
+        const failure = toFailure(error);
+        if (failure.hostKeyChallenge || isDestinationFailure(failure))
+          throw error;
       });
     }
     // During that request the user can edit the form, or discard it.

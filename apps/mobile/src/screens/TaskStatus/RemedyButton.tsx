@@ -1,13 +1,16 @@
 import { useTranslation } from 'react-i18next';
 
+import { useReturnHandler } from '../../components/useReturnHandler';
 import { useDestinationStore, useTileStore } from '../../hooks/storeHooks';
 import { useRunExclusiveAction } from '../../hooks/useRunExclusiveAction';
 import { useStores } from '../../hooks/useRuntime';
+import type { Destination } from '../../models/destination';
 import {
   getTaskDestinationId,
   getTaskRemedy,
   type Task,
 } from '../../models/task';
+import type { Tile } from '../../models/tile';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { TaskButton } from './TaskButton';
 import type { TaskSheet } from './taskSheet';
@@ -23,13 +26,18 @@ export function RemedyButton({ task, onOpenSheet }: RemedyButtonProps) {
   const navigation = useAppNavigation();
   const { history } = useStores();
   const [runAction] = useRunExclusiveAction();
-  const tileId = useTileStore(
-    ({ allTiles }) => allTiles.find(({ id }) => id === task.tileId)?.id
+  const tile = useTileStore(({ allTiles }) =>
+    allTiles.find(({ id }) => id === task.tileId)
   );
-  const destinationId = useDestinationStore(
-    ({ destinations }) =>
-      destinations.find(({ id }) => id === getTaskDestinationId(task))?.id
+  const destination = useDestinationStore(({ destinations }) =>
+    destinations.find(({ id }) => id === getTaskDestinationId(task))
   );
+  // Saving in an editor replaces the record in its store.
+  const retryOnReturn = useReturnHandler((record: Destination | Tile) => {
+    if (record !== destination && record !== tile) {
+      void runAction(() => history.getState().retryTask(task.id));
+    }
+  });
   const remedy = getTaskRemedy(task);
   if (remedy === null || remedy === 'retry') return null;
 
@@ -38,12 +46,20 @@ export function RemedyButton({ task, onOpenSheet }: RemedyButtonProps) {
     chooseDirectory: () =>
       runAction(() => history.getState().chooseDirectoryAndRetry(task)),
     confirmHostKey: () => onOpenSheet({ type: 'hostKey', task }),
-    editDestination: destinationId
-      ? () => navigation.navigate('DestinationEditor', { destinationId })
-      : null,
-    editTile: tileId
-      ? () => navigation.navigate('TileEditor', { tileId })
-      : null,
+    editDestination:
+      destination &&
+      (() => {
+        retryOnReturn(destination);
+        navigation.navigate('DestinationEditor', {
+          destinationId: destination.id,
+        });
+      }),
+    editTile:
+      tile &&
+      (() => {
+        retryOnReturn(tile);
+        navigation.navigate('TileEditor', { tileId: tile.id });
+      }),
   };
   const handler = handlers[remedy];
   return (

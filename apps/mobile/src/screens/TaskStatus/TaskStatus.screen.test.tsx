@@ -63,6 +63,21 @@ test('mounts a few rows of 1,000 item results', async () => {
   expect(screen.getAllByText(/^Skipped Note/).length).toBeLessThan(50);
 });
 
+test('names a failed item that follows many successes', async () => {
+  const app = await createTestApp();
+  const photos = await Promise.all(
+    ['a.jpg', 'b.jpg', 'c.jpg'].map((name) => app.addPhoto(name))
+  );
+  await app.runTask(await app.addTile({ type: 'convertImage' }), [
+    ...photos,
+    app.files.addFile({ name: 'damaged.jpg', mimeType: 'image/jpeg' }),
+  ]);
+
+  await renderTaskStatus(app);
+
+  expect(screen.getByTestId('task')).toHaveTextContent(/damaged\.jpg/);
+});
+
 test('says that an upload waits for a connection', async () => {
   await renderTaskStatus(await queueUpload());
 

@@ -1,7 +1,7 @@
 import { Box, Button, Field, Notice, Text } from '@tiledrop/ui';
-import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useReturnHandler } from '../../components/useReturnHandler';
 import { useIsFeatureLocked } from '../../hooks/selectorHooks';
 import { useDestinationStore } from '../../hooks/storeHooks';
 import { formatDestinationAddress } from '../../models/destination';
@@ -18,38 +18,23 @@ export function DestinationField({
   const navigation = useAppNavigation();
   const isLocked = useIsFeatureLocked('paidAction');
   const destinations = useDestinationStore((state) => state.destinations);
-  const idsBeforeCreation = useRef<string[] | null>(null);
   const type = step.type === 'cloudUpload' ? 'cloud' : 'sftp';
   const destination = destinations.find(({ id }) => id === step.destinationId);
   const isDeleted = step.destinationId !== null && !destination;
+
+  const selectCreatedOnReturn = useReturnHandler((previousIds: string[]) => {
+    const created = destinations.find(({ id }) => !previousIds.includes(id));
+    if (created) onChange({ ...step, destinationId: created.id });
+  });
 
   function createDestination() {
     if (isLocked) {
       navigation.navigate('Subscription');
       return;
     }
-    idsBeforeCreation.current = destinations.map(({ id }) => id);
+    selectCreatedOnReturn(destinations.map(({ id }) => id));
     navigation.navigate('DestinationEditor', { type });
   }
-
-  useEffect(
-    () =>
-      navigation.addListener('focus', function selectCreatedDestination() {
-        const previousIds = idsBeforeCreation.current;
-        idsBeforeCreation.current = null;
-        const created =
-          previousIds &&
-          destinations.find(({ id }) => !previousIds.includes(id));
-        if (!created) return;
-        // The Destination Editor lets the user switch to the other type.
-        onChange({
-          ...step,
-          type: `${created.type}Upload`,
-          destinationId: created.id,
-        });
-      }),
-    [navigation, destinations, step, onChange]
-  );
 
   return (
     <Field

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import {
   DEFAULT_NAME_TEMPLATE,
+  insertTemplateText,
   NAME_TEMPLATE_TOKENS,
   previewNameTemplate,
 } from '../../models/nameTemplate';
@@ -31,14 +32,10 @@ export function NameTemplateField({
   }>();
 
   function insertText(text: string) {
-    const { start, end } = selection.current;
-    const caretIndex = start + text.length;
-    selection.current = { start: caretIndex, end: caretIndex };
+    const result = insertTemplateText(template, selection.current, text);
+    selection.current = { start: result.caretIndex, end: result.caretIndex };
     setForcedCaret(selection.current);
-    onChange({
-      ...step,
-      nameTemplate: template.slice(0, start) + text + template.slice(end),
-    });
+    onChange({ ...step, nameTemplate: result.template });
   }
 
   if (!isExpanded && template === DEFAULT_NAME_TEMPLATE) {
