@@ -2,6 +2,7 @@ package postgres
 
 import (
 	"context"
+	"runtime"
 	"sync"
 	"time"
 )
@@ -76,6 +77,8 @@ func (b *batcher[Input, Output]) runWorker() {
 }
 
 func (b *batcher[Input, Output]) collectBatch(first *batchCall[Input, Output]) []*batchCall[Input, Output] {
+	// Yielding lets the requests that are already runnable join this batch.
+	runtime.Gosched()
 	batch := []*batchCall[Input, Output]{first}
 	for len(batch) < maxBatchSize {
 		select {

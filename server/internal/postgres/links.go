@@ -83,9 +83,11 @@ func (s *LinkStore) FindTargetURL(ctx context.Context, code string) (string, err
 }
 
 func (s *LinkStore) findTargetURLs(ctx context.Context, codes []string) ([]pgtype.Text, error) {
+	// The subquery around $1 hides the length of the array. PostgreSQL would
+	// otherwise plan every batch of fewer than ten codes again.
 	rows, _ := s.pool.Query(ctx, `
 		SELECT (SELECT target_url FROM links WHERE links.code = requested.code)
-		FROM unnest($1::text[]) WITH ORDINALITY AS requested (code, position)
+		FROM unnest((SELECT $1::text[])) WITH ORDINALITY AS requested (code, position)
 		ORDER BY position`, codes)
 	return pgx.CollectRows(rows, pgx.RowTo[pgtype.Text])
 }
