@@ -14,11 +14,7 @@ export function LinkFormatField({ control }: { control: Control<TileDraft> }) {
   return (
     <Field
       label={t('editor.linkFormat.label')}
-      hint={t(
-        field.value
-          ? 'editor.linkFormat.ownHint'
-          : 'editor.linkFormat.defaultHint'
-      )}
+      hint={field.value ? undefined : t('editor.linkFormat.defaultHint')}
     >
       <SegmentedControl
         label={t('editor.linkFormat.label')}
