@@ -6,7 +6,7 @@ import { findBrokenStepIndex } from './chain';
 import { canWriteFormat } from './images/imageProcessor';
 import { findStepProblem } from './tileStatus';
 
-function startsAsItsKind({ kind, steps: [step] }: TileDraft): boolean {
+function hasFirstStepOfKind({ kind, steps: [step] }: TileDraft): boolean {
   if (kind === 'directory')
     return step?.type === 'copy' || step?.type === 'move';
   return (kind === 'app') === (step?.type === 'open');
@@ -14,7 +14,7 @@ function startsAsItsKind({ kind, steps: [step] }: TileDraft): boolean {
 
 /** Accepts a tile that can be stored, even if it has yet to be set up. */
 export const storedTileSchema = tileDraftSchema
-  .refine(startsAsItsKind, { path: ['kind'] })
+  .refine(hasFirstStepOfKind, { path: ['kind'] })
   .superRefine(({ steps }, context) => {
     const index = findBrokenStepIndex(steps);
     if (index < 0) return;

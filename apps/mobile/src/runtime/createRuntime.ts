@@ -60,7 +60,7 @@ export function createRuntime(services: Services) {
       entitlement.loadEntitlement(),
       conditions.refreshConnectivity(),
     ]);
-    await storage.sweepLeftovers();
+    await storage.recoverAfterKill();
     await queue.restoreTasks();
 
     subscriptions.push(

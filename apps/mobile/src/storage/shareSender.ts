@@ -28,7 +28,7 @@ interface ShareOptions extends CopyOptions {
 /** Stages items in the cache, where other apps can read them, and sends them. */
 export function createShareSender(services: Services) {
   const { files } = services;
-  const showOneSheet = pLimit(1);
+  const serializeSheets = pLimit(1);
   const sentTimes = new Map<string, number>();
 
   async function stagePayload(
@@ -68,7 +68,7 @@ export function createShareSender(services: Services) {
     ]);
     try {
       const payload = await buildPayload(directoryUri);
-      const outcome = await showOneSheet(() => {
+      const outcome = await serializeSheets(() => {
         signal?.throwIfAborted();
         return appPackage
           ? services.launcher.sendToApp(appPackage, payload)

@@ -21,7 +21,7 @@ export async function findShelfGridId(
     : (await settings.getSettings()).defaultGridId;
 }
 
-/** Keeps the shelf's rows and files in step. */
+/** Keeps the shelf's rows and files consistent. */
 export function createShelfStorage(files: FileService, database: Database) {
   const { shelfItems } = database;
   const changes = createEmitter();

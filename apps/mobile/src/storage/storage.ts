@@ -28,10 +28,10 @@ export function createStorage(services: Services, database: Database) {
      * Deletes what a killed process left behind. It must end before any write
      * begins. Whatever fails here is tried again at the next start.
      */
-    async sweepLeftovers() {
+    async recoverAfterKill() {
       // A partial output is compared with its source, so the sources go later.
       await outputs.discardPartialFiles().catch(logUnexpectedError);
-      const sweeps = [
+      const cleanups = [
         shelf.recoverInterruptedItems(),
         tasks.deleteOrphans(),
         database.pendingReleases
@@ -41,7 +41,9 @@ export function createStorage(services: Services, database: Database) {
           files.deleteEntry(files.getStorageUri('cache', [name]))
         ),
       ];
-      await Promise.all(sweeps.map((sweep) => sweep.catch(logUnexpectedError)));
+      await Promise.all(
+        cleanups.map((cleanup) => cleanup.catch(logUnexpectedError))
+      );
     },
   };
 }
