@@ -53,7 +53,7 @@ func (f fixture) putObject(t *testing.T, secretAccessKey, content string) string
 	return sendRequest(t, request)
 }
 
-func (f fixture) download(t *testing.T, urlPath string) string {
+func (f fixture) downloadFile(t *testing.T, urlPath string) string {
 	t.Helper()
 	request, err := http.NewRequestWithContext(t.Context(), http.MethodGet, f.httpURL+urlPath, nil)
 	require.NoError(t, err)
@@ -97,7 +97,7 @@ func TestBucketServesUploadedObjectWithoutLogin(t *testing.T) {
 
 	f.putObject(t, f.logins.S3.SecretAccessKey, "content")
 
-	assert.Equal(t, "content", f.download(t, "/tiledrop/notes.txt"))
+	assert.Equal(t, "content", f.downloadFile(t, "/tiledrop/notes.txt"))
 }
 
 func TestBucketRefusesWrongSecret(t *testing.T) {
@@ -111,7 +111,7 @@ func TestSFTPFileIsServedOverHTTP(t *testing.T) {
 
 	f.writeSFTPFile(t, "notes.txt", "content")
 
-	assert.Equal(t, "content", f.download(t, "/sftp/notes.txt"))
+	assert.Equal(t, "content", f.downloadFile(t, "/sftp/notes.txt"))
 }
 
 func TestSFTPPathStaysInsideItsDirectory(t *testing.T) {
