@@ -48,7 +48,10 @@ module.exports = {
       displayName: 'node',
       testEnvironment: 'node',
       testMatch: ['**/*.test.ts', '!**/src/device/**'],
-      transform: { '\\.m?[jt]sx?$': 'babel-jest' },
+      // For a server, Expo's preset keeps the syntax that Node runs natively.
+      transform: {
+        '\\.m?[jt]sx?$': ['babel-jest', { caller: { isServer: true } }],
+      },
     },
     createPlatformProject('android'),
     createPlatformProject('ios'),

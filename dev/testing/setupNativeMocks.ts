@@ -14,6 +14,14 @@ jest.mock(
 
 setUpTests();
 
+// Reanimated stops an unmounted view's animations on the next frame, which
+// must not come after Jest has torn the environment down.
+afterAll(async () => {
+  jest.useRealTimers();
+  await new Promise(requestAnimationFrame);
+  await new Promise(requestAnimationFrame);
+});
+
 /** Sheets and sortable lists print these because Jest has no native views. */
 const LIBRARY_WARNINGS =
   /scrollable node handle id|animatedRef is not initialized|Dependencies should only be used on the web/i;
