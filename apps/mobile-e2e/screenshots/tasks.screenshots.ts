@@ -32,7 +32,7 @@ test('Task Status', async ({ page, launchApp, captureScreen }) => {
   const photo = await createPhoto('beach.jpg');
   await phone.submitItems('To PNG', [photo, createFile('notes.txt')]);
   await phone.waitUntilIdle();
-  await phone.submitItems('Shorten link', ['https://example.org/a']);
+  await phone.submitItems('Shorten link', ['https://example.org/blog/launch']);
   await phone.waitUntilIdle();
   await page.getByRole('button', { name: 'Show QR code' }).tap();
   await expect(page.getByTestId('toast')).toBeHidden();

@@ -123,11 +123,12 @@ function findCommonResult(results: readonly ItemResult[]) {
 
 /** Returns the first results, among them the first failure if there is one. */
 function selectPreviewItems(results: readonly ItemResult[]): ItemResult[] {
-  const items = results
-    .filter(({ outcome }) => outcome !== 'archived')
-    .filter(
-      ({ state, failure, link }) => state === 'succeeded' || failure || link
-    );
+  const isSettled = ({ state, failure, link }: ItemResult) =>
+    state === 'succeeded' || failure || link;
+  const items = [
+    ...results.filter(isSettled),
+    ...results.filter((result) => !isSettled(result)),
+  ].filter(({ outcome }) => outcome !== 'archived');
   const failedItem = items.find(({ state }) => state === 'failed');
   return failedItem && items.indexOf(failedItem) >= PREVIEW_ITEM_COUNT
     ? [...items.slice(0, PREVIEW_ITEM_COUNT - 1), failedItem]

@@ -12,6 +12,8 @@ export interface ClearSummary {
   deletableCount: number;
   /** Counts the tasks that made those links and images. */
   deletableTaskCount: number;
+  /** Counts the failed tasks that still hold items for a retry. */
+  retryableTaskCount: number;
 }
 
 function listReleases(
@@ -89,10 +91,16 @@ export function createTaskHistory(dependencies: ActionDependencies) {
       const taskIds = await database.tasks.listEndedTaskIds();
       const resources = await database.hostedResources.listResources(taskIds);
       const itemIds = new Set(resources.map(({ taskItemId }) => taskItemId));
+      const heldItems = await database.taskItems.listUnreleasedItems(taskIds);
+      const retryableItems = heldItems.filter(
+        ({ state }) => state === 'failed' || state === 'pending'
+      );
       return {
         taskCount: taskIds.length,
         deletableCount: itemIds.size,
         deletableTaskCount: new Set(resources.map(({ taskId }) => taskId)).size,
+        retryableTaskCount: new Set(retryableItems.map(({ taskId }) => taskId))
+          .size,
       };
     },
 

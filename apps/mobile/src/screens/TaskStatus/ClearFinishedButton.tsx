@@ -7,20 +7,30 @@ import { useRunExclusiveAction } from '../../hooks/useRunExclusiveAction';
 import { useStores } from '../../hooks/useRuntime';
 import type { ClearSummary } from '../../tasks/taskHistory';
 
-/** Clears the history, asking first if that would discard delete tokens. */
+/** Clears the history, asking first if that would end an undo or a retry. */
 export function ClearFinishedButton() {
   const { t } = useTranslation();
   const { history } = useStores();
   const [runAction, isClearing] = useRunExclusiveAction();
   const [summary, setSummary] = useState<ClearSummary | null>(null);
   const [isKeepChecked, setIsKeepChecked] = useState(true);
-  const hasOtherTasks =
-    summary !== null && summary.taskCount > summary.deletableTaskCount;
-  const keepDeletable = hasOtherTasks && isKeepChecked;
+  const {
+    deletableCount = 0,
+    deletableTaskCount = 0,
+    retryableTaskCount = 0,
+    taskCount = 0,
+  } = summary ?? {};
+  const canKeepDeletable = deletableCount > 0 && taskCount > deletableTaskCount;
+  const keepDeletable = canKeepDeletable && isKeepChecked;
+  const consequences = [
+    retryableTaskCount > 0 &&
+      t('tasks.clear.retryable', { count: retryableTaskCount }),
+    deletableCount > 0 && t('tasks.clear.deletable', { count: deletableCount }),
+  ];
 
   async function requestClear() {
     const loadedSummary = await history.getState().getClearSummary();
-    if (loadedSummary.deletableCount > 0) {
+    if (loadedSummary.deletableCount + loadedSummary.retryableTaskCount > 0) {
       setSummary(loadedSummary);
     } else {
       await history.getState().clearEndedTasks({ keepDeletable: true });
@@ -45,9 +55,7 @@ export function ClearFinishedButton() {
         onClose={() => setSummary(null)}
         icon={ListX}
         title={t('tasks.clear.title')}
-        message={t('tasks.clear.message', {
-          count: summary?.deletableCount ?? 0,
-        })}
+        message={consequences.filter(Boolean).join(' ')}
         confirmLabel={t(
           keepDeletable ? 'tasks.clear.clearOthers' : 'tasks.clear.clearAll'
         )}
@@ -55,7 +63,7 @@ export function ClearFinishedButton() {
         isDestructive={!keepDeletable}
         onConfirm={() => runAction(confirmClear)}
       >
-        {hasOtherTasks && (
+        {canKeepDeletable && (
           <CardList>
             <CheckboxRow
               title={t('tasks.clear.keepDeletable')}

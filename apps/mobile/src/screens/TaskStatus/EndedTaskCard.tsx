@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { describeFailure } from '../../i18n/errorText';
 import { describeItemResult } from '../../i18n/taskText';
 import type { Task } from '../../models/task';
+import type { ItemResult } from '../../models/taskItem';
 import { EndedTaskActions } from './EndedTaskActions';
 import { EndedTaskStatus } from './EndedTaskStatus';
 import { LinkRow } from './LinkRow';
@@ -12,6 +13,12 @@ import { RemedyButton } from './RemedyButton';
 import { TaskButton } from './TaskButton';
 import { TaskCard } from './TaskCard';
 import type { TaskSheet } from './taskSheet';
+
+/** Returns false for an item that only shares the task's ending. */
+function hasOwnResult(item: ItemResult, { failure }: Task): boolean {
+  if (item.link || item.state === 'succeeded') return true;
+  return item.failure !== null && item.failure.code !== failure?.code;
+}
 
 interface EndedTaskCardProps {
   task: Task;
@@ -29,11 +36,10 @@ export const EndedTaskCard = memo(function EndedTaskCard({
   const { t } = useTranslation();
   const { failure, result, itemCount } = task;
   const previewItems = result?.previewItems ?? [];
-  // An item that failed as the task did would only repeat the task's message.
-  const describedItems = previewItems.filter(
-    (item) => item.link || !failure || item.failure?.code !== failure.code
+  const describedItems = previewItems.filter((item) =>
+    hasOwnResult(item, task)
   );
-  const failedNames = previewItems
+  const unfinishedNames = previewItems
     .filter((item) => !describedItems.includes(item))
     .map(({ sourceName }) => sourceName);
   const hasHiddenItems = itemCount > previewItems.length;
@@ -55,6 +61,7 @@ export const EndedTaskCard = memo(function EndedTaskCard({
           <LinkRow
             key={item.id}
             link={item.link}
+            sourceName={item.sourceName}
             format={task.linkFormat}
             onOpenMenu={() => onOpenSheet({ type: 'linkMenu', task, item })}
             paddingStart="m"
@@ -67,9 +74,9 @@ export const EndedTaskCard = memo(function EndedTaskCard({
           </Text>
         )
       )}
-      {failedNames.length > 0 && (
+      {unfinishedNames.length > 0 && (
         <Text variant="detail" numberOfLines={2}>
-          {failedNames.join(', ')}
+          {unfinishedNames.join(', ')}
         </Text>
       )}
       {failure && (

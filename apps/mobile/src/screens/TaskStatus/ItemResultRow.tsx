@@ -41,6 +41,7 @@ export function ItemResultRow({
         {item.link && (
           <LinkRow
             link={item.link}
+            sourceName={item.sourceName}
             format={linkFormat}
             onOpenMenu={onOpenLinkMenu}
             marginEnd="outset"

@@ -15,12 +15,15 @@ import type { Link, LinkFormat } from '../../models/link';
 
 interface LinkRowProps extends BoxProps {
   link: Link;
+  /** Identifies a link without a title, as the address that was shortened. */
+  sourceName: string;
   format: LinkFormat;
   onOpenMenu: () => void;
 }
 
 export function LinkRow({
   link,
+  sourceName,
   format,
   onOpenMenu,
   ...boxProps
@@ -48,16 +51,15 @@ export function LinkRow({
         >
           {displayUrl}
         </Text>
-        {link.title ? (
-          <Text
-            variant="caption"
-            color="textMuted"
-            numberOfLines={1}
-            ellipsizeMode="middle"
-          >
-            {link.title}
-          </Text>
-        ) : null}
+
+        <Text
+          variant="caption"
+          color="textMuted"
+          numberOfLines={1}
+          ellipsizeMode="middle"
+        >
+          {link.title ?? sourceName}
+        </Text>
       </PressableBox>
       <IconButton
         icon={Copy}

@@ -18,6 +18,15 @@ async function queueUpload() {
   return app;
 }
 
+/** Runs an SFTP upload whose destination has lost its secret. */
+async function failUpload() {
+  const app = await createConnectedApp();
+  const tile = await app.addTile({ type: 'sftpUpload' });
+  await app.services.secrets.deleteSecret(app.sftpDestination.secretRef);
+  await app.runTask(tile, [app.files.addTemporaryCopy({ name: 'a.txt' })]);
+  return app;
+}
+
 test('re-renders only the row of the task that made progress', async () => {
   const app = await createTestApp();
   const uploadFile = jest
@@ -78,6 +87,20 @@ test('names a failed item that follows many successes', async () => {
   expect(screen.getByTestId('task')).toHaveTextContent(/damaged\.jpg/);
 });
 
+test('names the item that a failed task did not finish', async () => {
+  await renderTaskStatus(await failUpload());
+
+  expect(screen.getByText('a.txt')).toBeOnTheScreen();
+});
+
+test('asks before clearing a task that can be retried', async () => {
+  await renderTaskStatus(await failUpload());
+
+  await fireEvent.press(screen.getByText('Clear finished'));
+
+  expect(await screen.findByText(/can’t retry it/)).toBeOnTheScreen();
+});
+
 test('says that an upload waits for a connection', async () => {
   await renderTaskStatus(await queueUpload());
 
@@ -99,9 +122,7 @@ test('offers Subscription for a task that the expiry locked', async () => {
 });
 
 test('offers the Destination Editor for a missing secret', async () => {
-  const app = await renderTaskStatus(await queueUpload());
-  await app.services.secrets.deleteSecret(app.sftpDestination.secretRef);
-  await act(() => app.device.setState({ isOnline: true }));
+  const app = await renderTaskStatus(await failUpload());
 
   await fireEvent.press(await screen.findByText('Edit destination'));
 
@@ -121,9 +142,7 @@ test('offers the Tile Editor for a deleted destination', async () => {
 });
 
 test('ignores the second tap of a double tap on Retry, which hits Cancel', async () => {
-  const app = await renderTaskStatus(await queueUpload());
-  await app.services.secrets.deleteSecret(app.sftpDestination.secretRef);
-  await act(() => app.device.setState({ isOnline: true }));
+  const app = await renderTaskStatus(await failUpload());
   const retryButton = await screen.findByLabelText(/^Retry/);
   await act(() => app.device.setState({ isOnline: false }));
   const cancelTask = jest.fn();
