@@ -92,7 +92,7 @@ test('a short link redirects to the pasted address', async ({
   const phone = await launchApp({ grids, device: { clipboardText: url } });
 
   await getButton(page, 'Paste').tap();
-  await expect(page.getByTestId('input-bar')).toContainText('1 link');
+  await expect(page.getByTestId('input-bar')).toContainText(url);
   await getButton(page, 'Shorten link').tap();
 
   await expect(page.getByTestId('toast')).toContainText('Link copied');

@@ -31,7 +31,7 @@ test('start-up failures', async ({
   await phone.setState({ failingOperationName: null });
   await page.evaluate(() =>
     window.tiledrop.runtime.services.process.setInterceptor((operationName) => {
-      if (operationName === 'database.queryRows')
+      if (operationName === 'database.open')
         throw new Error('database or disk is full');
     })
   );

@@ -71,7 +71,7 @@ test('does not ask for more items on a double tap that runs a tile', async () =>
 test('makes a tile of a link in the input bar without a drag', async () => {
   const app = await renderGrid();
   await addInputItems(app, [link]);
-  await pressButton('Ready to drop: 1 link');
+  await pressButton(`Ready to drop: ${link.url}`);
 
   await pressButton('Add to Grid');
 

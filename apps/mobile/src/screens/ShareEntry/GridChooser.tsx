@@ -18,8 +18,6 @@ export function GridChooser() {
   const selectGrid = useSettingsStore((state) => state.selectGrid);
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
 
-  if (grids.length < 2) return null;
-
   const fitsSegments =
     grids.length <= MAX_SEGMENT_COUNT &&
     grids.every(({ name }) => name.length <= MAX_SEGMENT_NAME_LENGTH);
@@ -45,7 +43,7 @@ export function GridChooser() {
       ref={scrollViewRef}
       horizontal
       showsHorizontalScrollIndicator={false}
-      style={{ marginHorizontal: -gutter }}
+      style={{ flexGrow: 0, marginHorizontal: -gutter }}
     >
       <Box
         role="radiogroup"

@@ -3,9 +3,10 @@ import { Banner, Box, Button, Sheet } from '@tiledrop/ui';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { useIsFeatureLocked } from '../../hooks/selectorHooks';
-import { useInputStore } from '../../hooks/storeHooks';
+import { useGridStore, useInputStore } from '../../hooks/storeHooks';
 import { useCommands } from '../../hooks/useRuntime';
 import type { InputItem } from '../../models/inputItem';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
@@ -35,6 +36,13 @@ export function ShareEntrySheet() {
   const closeShareEntry = useInputStore((state) => state.closeShareEntry);
   const isLocked = useIsFeatureLocked('shareEntry');
   const hasPushedScreen = useHasPushedScreen(items);
+  const hasSeveralGrids = useGridStore(({ grids }) => grids.length > 1);
+  const { width, height } = useWindowDimensions();
+  const isLandscape = width > height;
+  const cellLayout = {
+    flex: isLandscape ? 1 : undefined,
+    justifyContent: 'center',
+  } as const;
   const count = items.length;
 
   // A push also hides the sheet if the share arrived over Subscription.
@@ -55,7 +63,17 @@ export function ShareEntrySheet() {
       testID="share-entry"
     >
       <Box gap="gutter" paddingBottom="s">
-        <SharedItemsPreview items={items} />
+        {/* In landscape, two rows would push the tiles out of view. */}
+        <Box flexDirection={isLandscape ? 'row' : 'column'} gap="gutter">
+          <Box {...cellLayout}>
+            <SharedItemsPreview items={items} />
+          </Box>
+          {hasSeveralGrids && (
+            <Box {...cellLayout}>
+              <GridChooser />
+            </Box>
+          )}
+        </Box>
         {isLocked && (
           <Banner
             icon={Sparkles}
@@ -63,7 +81,6 @@ export function ShareEntrySheet() {
             message={t('shelf.shareEntry.lockedMessage', { count })}
           />
         )}
-        <GridChooser />
         <ShareTargets
           items={items}
           isLocked={isLocked}

@@ -3,10 +3,12 @@ import Copy from 'lucide-react-native/icons/copy';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Share2 from 'lucide-react-native/icons/share-2';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { describeAge, describeShelfItem } from '../../i18n/shelfText';
 import { getItemText } from '../../models/itemKind';
+import { findWebUrls } from '../../models/link';
 import type { ShelfItem } from '../../models/shelfItem';
 import { ItemPreview } from './ItemPreview';
 import { useShelfActions } from './useShelfActions';
@@ -18,19 +20,23 @@ interface ItemActionsProps {
 
 function ItemActions({ item, onSend }: ItemActionsProps) {
   const { t } = useTranslation();
-  const { copyText, openItem, sendToTile, shareItems } = useShelfActions();
+  const { copyText, openItem, openUrl, sendToTile, shareItems } =
+    useShelfActions();
   const text = getItemText(item.content);
+  const urls = useMemo(() => findWebUrls(text ?? ''), [text]);
+  // Many apps share a link as a text that starts with the page's title.
+  const onlyUrl = urls.length === 1 ? urls[0] : undefined;
 
   return (
     <>
       <ButtonRow>
-        {item.content.kind !== 'text' && (
+        {(onlyUrl !== undefined || item.content.kind !== 'text') && (
           <Button
             variant="neutral"
             size="medium"
             icon={ExternalLink}
             label={t('common.open')}
-            onPress={() => openItem(item)}
+            onPress={() => (onlyUrl ? openUrl(onlyUrl) : openItem(item))}
           />
         )}
         {text !== null && (

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { createTestApp } from '@tiledrop/dev/testing/createTestApp';
 import { pressButton } from '@tiledrop/dev/testing/pressButton';
 import { renderApp } from '@tiledrop/dev/testing/renderApp';
@@ -50,6 +50,21 @@ test('copies a text from its preview', async () => {
   await pressButton('Copy');
 
   expect(device.getState().clipboardText).toBe('Note 1');
+});
+
+test('opens the link in a text from its preview', async () => {
+  const url = 'https://example.org/soup';
+  const { device, gridId, stores } = await renderShelf(0);
+  await act(() =>
+    stores.commands.dropOnShelf(gridId, [
+      { kind: 'text', text: `Leek soup\n${url}` },
+    ])
+  );
+  await pressButton(/^Leek soup/);
+
+  await pressButton('Open');
+
+  expect(device.getState().launches).toEqual([{ kind: 'url', target: url }]);
 });
 
 test('keeps the items when Clear all is declined', async () => {

@@ -10,7 +10,7 @@ import type { ShelfItem } from '../../models/shelfItem';
 export function useShelfActions() {
   const { t } = useTranslation();
   const { commands, input, navigation, shelf } = useStores();
-  const { clipboard } = useServices();
+  const { clipboard, launcher } = useServices();
   const [runAction] = useRunExclusiveAction();
   const showToast = useShowToast();
 
@@ -51,6 +51,8 @@ export function useShelfActions() {
 
     openItem: (item: ShelfItem) =>
       runAction(() => shelf.getState().previewItem(item)),
+
+    openUrl: (url: string) => runAction(() => launcher.openUrl(url)),
 
     copyText: (text: string) =>
       runAction(async () => {
