@@ -5,6 +5,7 @@ import { describeItemCount } from '../../i18n/itemText';
 import type { Task } from '../../models/task';
 
 const TIME_FORMAT = { hour: 'numeric', minute: '2-digit' } as const;
+const NO_BREAK_SPACE = '\u00A0';
 
 /** Renders a line such as `2 items · Done, 1 skipped · 9:38`. */
 export function EndedTaskStatus({ task }: { task: Task }) {
@@ -29,7 +30,9 @@ export function EndedTaskStatus({ task }: { task: Task }) {
         : succeededCount > 0 &&
           t('tasks.succeededCount', { count: succeededCount })}
       {' · '}
-      {endDate.toLocaleTimeString(undefined, TIME_FORMAT)}
+      {endDate
+        .toLocaleTimeString(undefined, TIME_FORMAT)
+        .replace(' ', NO_BREAK_SPACE)}
     </Text>
   );
 }
