@@ -1,54 +1,39 @@
-import { z } from 'zod';
-
 /**
  * `original` is the user's own file, which a move may delete. `temporaryCopy`
  * came from the photo picker, the clipboard or another app, and can vanish.
  * `shelf` is the app's private copy behind a shelf item.
  */
-const itemOriginSchema = z.enum(['original', 'temporaryCopy', 'shelf']);
+type ItemOrigin = 'original' | 'temporaryCopy' | 'shelf';
 
-const shelfItemId = z.string().optional();
+export interface FileItem {
+  kind: 'file';
+  uri: string;
+  name: string;
+  mimeType: string;
+  sizeBytes: number;
+  origin: ItemOrigin;
+  shelfItemId?: string;
+}
 
-const fileItemSchema = z.object({
-  kind: z.literal('file'),
-  uri: z.string(),
-  name: z.string(),
-  mimeType: z.string(),
-  sizeBytes: z.number().int().nonnegative(),
-  origin: itemOriginSchema,
-  shelfItemId,
-});
+export interface DirectoryItem {
+  kind: 'directory';
+  uri: string;
+  name: string;
+}
 
-const directoryItemSchema = z.object({
-  kind: z.literal('directory'),
-  uri: z.string(),
-  name: z.string(),
-});
+export interface TextItem {
+  kind: 'text';
+  text: string;
+  shelfItemId?: string;
+}
 
-const textItemSchema = z.object({
-  kind: z.literal('text'),
-  text: z.string(),
-  shelfItemId,
-});
+export interface UrlItem {
+  kind: 'url';
+  url: string;
+  shelfItemId?: string;
+}
 
-const urlItemSchema = z.object({
-  kind: z.literal('url'),
-  url: z.string(),
-  shelfItemId,
-});
-
-export const inputItemSchema = z.discriminatedUnion('kind', [
-  fileItemSchema,
-  directoryItemSchema,
-  textItemSchema,
-  urlItemSchema,
-]);
-
-export type FileItem = z.infer<typeof fileItemSchema>;
-export type DirectoryItem = z.infer<typeof directoryItemSchema>;
-export type TextItem = z.infer<typeof textItemSchema>;
-export type UrlItem = z.infer<typeof urlItemSchema>;
-export type InputItem = z.infer<typeof inputItemSchema>;
+export type InputItem = FileItem | DirectoryItem | TextItem | UrlItem;
 
 /** Removes the direction marks and zero-width spaces that apps put around links. */
 export function removeInvisibleMarks(text: string): string {
@@ -58,10 +43,26 @@ export function removeInvisibleMarks(text: string): string {
   );
 }
 
+// A final dot belongs to a path, as in `/wiki/Apple_Inc.`, but not to a host.
+const TRAILING_PUNCTUATION_PATTERN =
+  /[,;:"'>»”’`，、]\.?$|[)\]]\.$|。|\/\/[^/]+\.$/;
+
+/** Returns whether `url` was selected together with its sentence's punctuation. */
+function hasTrailingPunctuation(url: string): boolean {
+  const hasUnopenedBracket = (opener: string, closer: string) =>
+    url.endsWith(closer) && url.split(closer).length > url.split(opener).length;
+  return (
+    TRAILING_PUNCTUATION_PATTERN.test(url) ||
+    hasUnopenedBracket('(', ')') ||
+    hasUnopenedBracket('[', ']')
+  );
+}
+
 /** Returns a URL item if `text` is exactly one web address, else a text item. */
 export function createTextItem(text: string): TextItem | UrlItem {
   const trimmedText = removeInvisibleMarks(text).trim();
-  return /^https?:\/\/\S+$/i.test(trimmedText)
+  return /^https?:\/\/\S+$/i.test(trimmedText) &&
+    !hasTrailingPunctuation(trimmedText)
     ? { kind: 'url', url: trimmedText }
     : { kind: 'text', text };
 }

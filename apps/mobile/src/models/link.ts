@@ -23,15 +23,20 @@ export function parseWebUrl(text: string): URL | null {
     : null;
 }
 
+/** Puts spaces at the link boundaries that linkify-it does not recognise. */
+function separateLinks(text: string): string {
+  return removeInvisibleMarks(text)
+    .replace(/[`。]|\*\*|[:，、»”’](?=\.?(\s|$))/g, ' ')
+    .replace(/(\P{ASCII})(?=https?:\/\/)/giu, '$1 ');
+}
+
 /** Returns the distinct URLs in `text` that can be shortened, unchanged. */
 export function findWebUrls(text: string): string[] {
   const item = createTextItem(text);
   const candidates =
     item.kind === 'url'
       ? [item.url]
-      : (linkify.match(removeInvisibleMarks(text)) ?? []).map(
-          (match) => match.raw
-        );
+      : (linkify.match(separateLinks(text)) ?? []).map((match) => match.raw);
   return [...new Set(candidates)].filter(
     (url) => url.length <= MAX_URL_LENGTH && parseWebUrl(url) !== null
   );

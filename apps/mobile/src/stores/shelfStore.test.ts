@@ -112,3 +112,17 @@ test('does not restore on Undo an item that a task has moved away', async () => 
 
   expect(await listShelf()).toEqual([]);
 });
+
+test('keeps an item that a task has copied', async () => {
+  const { files, addFiles, addTile, listShelf, runTask } =
+    await createShelfFixture();
+  await addFiles('a.pdf');
+  const tile = await addTile({
+    type: 'copy',
+    targetUri: files.addDirectory('Archive').uri,
+  });
+
+  await runTask(tile, await listShelf());
+
+  expect(await listShelf()).toMatchObject([{ name: 'a.pdf' }]);
+});

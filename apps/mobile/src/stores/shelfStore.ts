@@ -8,7 +8,7 @@ import { logUnexpectedError } from '../services/failures';
 import type { FailedCopy, ShelfAddResult } from '../storage/shelfAdder';
 
 /** Outlasts the toast that offers Undo. */
-export const UNDO_WINDOW_MS = 10_000;
+const UNDO_WINDOW_MS = 10_000;
 const PAGE_SIZE = 50;
 const REFRESH_DELAY_MS = 200;
 

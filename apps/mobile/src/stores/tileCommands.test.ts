@@ -6,6 +6,8 @@ const MAIL = { kind: 'app', appPackage: 'org.example.mail', label: 'Mail' };
 const SHORTEN_KEYS = { key: 'S', ctrl: true, alt: true, meta: true };
 
 const getRequest = ({ stores }) => stores.navigation.getState().request;
+const listRequestBodies = ({ requests }) =>
+  requests.map(({ body }) => JSON.parse(body));
 
 async function createTile({ runtime, stores, gridId }, source) {
   return runtime.database.tiles.findTile(
@@ -37,6 +39,34 @@ describe('after the subscription expires', () => {
     expect(app.device.getState().launches).toMatchObject([
       { kind: 'directory' },
     ]);
+  });
+
+  test('an app tile still opens', async () => {
+    const app = await createTestApp();
+    app.services.billing.setStatus('expired');
+
+    await app.stores.commands.pressTile(await createTile(app, MAIL));
+
+    expect(app.device.getState().launches).toMatchObject([{ kind: 'app' }]);
+  });
+
+  test('the shelf still takes a drop', async () => {
+    const { services, stores, gridId, listShelf } = await createTestApp();
+    services.billing.setStatus('expired');
+
+    await stores.commands.dropOnShelf(gridId, [LINK]);
+
+    expect(await listShelf()).toMatchObject([LINK]);
+  });
+
+  test('Ctrl+2 still selects the second grid', async () => {
+    const { services, stores } = await createTestApp();
+    const secondId = await stores.grids.getState().createGrid('Home');
+    services.billing.setStatus('expired');
+
+    await stores.commands.pressKeys({ key: '2', ctrl: true });
+
+    expect(stores.settings.getState().activeGridId).toBe(secondId);
   });
 });
 
@@ -135,6 +165,27 @@ test('shortens the copied link on the default shortcut', async () => {
   await runtime.waitUntilIdle();
 
   expect(device.getState().clipboardText).toBe('https://drop.example/1');
+});
+
+test('prefers the input bar to the clipboard on the default shortcut', async () => {
+  const { runtime, server, stores } = await createConnectedApp({
+    clipboardText: 'https://example.org/copied',
+  });
+  stores.input.getState().addItems([LINK]);
+
+  await stores.commands.pressKeys(SHORTEN_KEYS);
+  await runtime.waitUntilIdle();
+
+  expect(listRequestBodies(server)).toEqual([{ url: LINK.url }]);
+});
+
+test('shortens a selected link without the dot that ends its sentence', async () => {
+  const { runtime, server, stores } = await createConnectedApp();
+
+  await stores.commands.shortenText(`${LINK.url}.`);
+  await runtime.waitUntilIdle();
+
+  expect(listRequestBodies(server)).toEqual([{ url: LINK.url }]);
 });
 
 test('locks tile shortcuts without a subscription', async () => {

@@ -208,8 +208,11 @@ export function createTileCommands(runtime: Runtime, stores: DataStores) {
     dropOnAddArea: reportErrors(dropOnAddArea),
     sendSharedItems: reportErrors(sendSharedItems),
     pressKeys: reportErrors(pressKeys),
+    /** Takes a final dot of the selection to be the end of its sentence. */
     shortenText: reportErrors((text: string) =>
-      submitItems(buildShortenDraft(), [{ kind: 'text', text }])
+      submitItems(buildShortenDraft(), [
+        { kind: 'text', text: text.trim().replace(/\.$/, '') },
+      ])
     ),
   };
 }
