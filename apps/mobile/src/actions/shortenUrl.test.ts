@@ -74,7 +74,10 @@ describe('a rate limit in the middle of a drop', () => {
   test("fails at once with the server's message", async () => {
     const { notices, server } = await reachRateLimit();
 
-    expect(notices.at(-1)).toMatchObject({ tone: 'error', message });
+    expect(notices.at(-1)).toMatchObject({
+      tone: 'error',
+      message: `Link copied · 2 failed: ${message}`,
+    });
     expect(server.requests).toHaveLength(2);
   });
 

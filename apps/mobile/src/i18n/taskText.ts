@@ -1,6 +1,11 @@
 import type { Failure } from '../models/failure';
 import type { Task, TaskConfig } from '../models/task';
-import type { ItemNote, ItemResult, TaskResult } from '../models/taskItem';
+import type {
+  ItemNote,
+  ItemOutcome,
+  ItemResult,
+  TaskResult,
+} from '../models/taskItem';
 import type { ActiveTask, QueueSummary } from '../models/taskProgress';
 import { i18n } from '.';
 import { describeFailure } from './errorText';
@@ -50,11 +55,17 @@ function describeReason(failure: Failure | null): string {
     : describeFailure(failure ?? { code: 'unexpected' });
 }
 
-function appendNotes(text: string, notes: readonly ItemNote[]): string {
+function appendNotes(
+  text: string,
+  notes: readonly ItemNote[],
+  count = 1
+): string {
   if (notes.length === 0) return text;
   return i18n.t('actions.itemResults.withNotes', {
     text,
-    notes: notes.map((note) => i18n.t(`actions.notes.${note}`)).join('; '),
+    notes: notes
+      .map((note) => i18n.t(`actions.notes.${note}`, { count }))
+      .join('; '),
   });
 }
 
@@ -73,6 +84,20 @@ export function describeItemResult(result: ItemResult): string {
   return appendNotes(text, result.notes);
 }
 
+function describeOutcomeCount(outcome: ItemOutcome | null, count: number) {
+  switch (outcome) {
+    case 'copied':
+    case 'moved':
+    case 'savedBesideSource':
+    case 'savedToShelf':
+    case 'shared':
+    case 'uploaded':
+      return i18n.t(`notifications.outcomes.${outcome}`, { count });
+    default:
+      return i18n.t('notifications.itemsDone', { count });
+  }
+}
+
 function describeSuccess(result: TaskResult): string {
   const { succeededCount, fileCount, linkCount, previewItems } = result;
   const firstItem = previewItems.find(({ state }) => state === 'succeeded');
@@ -81,32 +106,42 @@ function describeSuccess(result: TaskResult): string {
   }
   if (linkCount > 1)
     return i18n.t('notifications.linksReady', { count: linkCount });
-  return result.shelvedCount === succeededCount && fileCount > 1
-    ? i18n.t('notifications.savedToShelf', { count: fileCount })
-    : i18n.t('notifications.itemsDone', { count: succeededCount });
+  const count = succeededCount;
+  return appendNotes(
+    describeOutcomeCount(result.commonOutcome, count),
+    result.commonNotes,
+    count
+  );
 }
 
 /** Returns one line on how a task ended, for a toast or a notification. */
-export function describeTaskEnding({ state, failure, result }: Task): string {
-  if (failure) return describeFailure(failure);
-  if (state !== 'succeeded' || !result)
-    return i18n.t(`actions.taskStates.${state}`);
-  const count = result.skippedCount;
+export function describeTaskEnding(
+  { state, failure, result, itemCount }: Task,
+  { areLinksCopied = false } = {}
+): string {
+  if (!result?.succeededCount || state === 'cancelled') {
+    return failure
+      ? describeFailure(failure)
+      : i18n.t(`actions.taskStates.${state}`);
+  }
+  const { linkCount, skippedCount, succeededCount } = result;
+  const failedCount = itemCount - succeededCount - skippedCount;
   return joinParts([
-    describeSuccess(result),
-    count > 0 && i18n.t('notifications.skipped', { count }),
+    areLinksCopied
+      ? i18n.t('notifications.linksCopied', { count: linkCount })
+      : describeSuccess(result),
+    skippedCount > 0 &&
+      i18n.t('notifications.skipped', { count: skippedCount }),
+    failure !== null &&
+      i18n.t('notifications.failed', {
+        count: failedCount,
+        reason: describeFailure(failure),
+      }),
   ]);
 }
 
-/** Returns a text such as `5 of 12 items` or `3 items · 48 of 71 MB`. */
-export function describeTaskProgress({
-  task,
-  progress,
-  waitReason,
-}: ActiveTask): string {
+function describeAmountDone({ task, progress }: ActiveTask): string {
   const total = describeItemCount(task.itemCount);
-  if (waitReason) return total;
-
   const transfersBytes = task.steps.every(
     (step) => 'nameTemplate' in step || step.type === 'imageHost'
   );
@@ -122,6 +157,18 @@ export function describeTaskProgress({
         total,
       })
     : total;
+}
+
+/** Returns a text such as `5 of 12 items` or `3 items · 48 of 71 MB`. */
+export function describeTaskProgress(activeTask: ActiveTask): string {
+  const { itemCount, steps, stepIndex } = activeTask.task;
+  if (activeTask.waitReason) return describeItemCount(itemCount);
+  // The count starts again at each step, so a chain names its current step.
+  const step = steps.length > 1 ? steps[stepIndex] : undefined;
+  return joinParts([
+    step !== undefined && i18n.t(`actions.types.${step.type}.label`),
+    describeAmountDone(activeTask),
+  ]);
 }
 
 function describeTimeLeft(seconds: number): string {

@@ -47,13 +47,14 @@ export function createResultReporter(
 
   async function reportTask(task: Task) {
     if (task.state === 'cancelled') return;
-    const message = describeTaskEnding(task);
     if (lifecycle.isForeground()) {
       if (task.isClipboardPending) await copyPendingLinks();
       if (task.failure || !task.isClipboardPending) {
         showNotice({
           tone: task.failure ? 'error' : 'success',
-          message,
+          message: describeTaskEnding(task, {
+            areLinksCopied: task.isClipboardPending,
+          }),
           taskId: task.id,
         });
       }
@@ -63,7 +64,7 @@ export function createResultReporter(
     if (task.result?.previewItems[0]?.outcome === 'shared') return;
     await notifications.showResult({
       title: describeTaskTitle(task),
-      body: message,
+      body: describeTaskEnding(task),
       deepLink: buildDeepLink({ target: 'tasks' }),
     });
   }
@@ -71,7 +72,7 @@ export function createResultReporter(
   return {
     reportTask: (task: Task) =>
       serialize(reportTask, task).catch(logUnexpectedError),
-    /** Copies the links of tasks that ended while the app was not in front. */
+    /** Copies the links of tasks that ended while the app was in the background. */
     copyPendingLinks: () =>
       serialize(copyPendingLinks).catch(logUnexpectedError),
     waitUntilReported: () => serialize(() => undefined),
