@@ -22,7 +22,7 @@ import { seedDatabase } from './seedDatabase';
  * entry point loads, so that a background start finds its handlers.
  */
 export function createRuntime(services: Services) {
-  const { billing, lifecycle, notifications } = services;
+  const { billing, lifecycle, network, notifications } = services;
   const database = createDatabase(() => services.openDatabase());
   const storage = createStorage(services, database);
   const dependencies: ActionDependencies = {
@@ -52,6 +52,11 @@ export function createRuntime(services: Services) {
     storage.sharing.deleteExpiredFiles().catch(logUnexpectedError);
   }
 
+  function handleOnlineChange(isOnline: boolean) {
+    if (isOnline && !entitlement.isStoreReachable())
+      void entitlement.refreshEntitlement();
+  }
+
   async function runStartup() {
     await database.open();
     await seedDatabase(database, services.generateUuid);
@@ -68,6 +73,7 @@ export function createRuntime(services: Services) {
       queue.onChange(progress.reportProgress),
       queue.onTaskEnded(results.reportTask),
       billing.onChange(entitlement.applyAnswer),
+      network.onOnlineChange(handleOnlineChange),
       lifecycle.onForegroundChange(handleForegroundChange)
     );
     queue.setParallelTasks(settings.parallelTasks);

@@ -1,4 +1,5 @@
-import { createTestApp } from '@tiledrop/dev/testing/createTestApp';
+import { createEntitlement } from '@tiledrop/dev/fakes/fakeBillingService';
+import { createTestApp, waitUntil } from '@tiledrop/dev/testing/createTestApp';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
@@ -59,3 +60,15 @@ test.each([
     expect(stores.entitlement.getState().status).toBe(expectedStatus);
   }
 );
+
+test('asks the store again when the connection returns', async () => {
+  const { device, stores } = await createTestApp({
+    isOnline: false,
+    entitlement: createEntitlement('active'),
+  });
+
+  device.setState({ isOnline: true });
+
+  await waitUntil(() => stores.entitlement.getState().isStoreReachable);
+  expect(stores.entitlement.getState().status).toBe('active');
+});
