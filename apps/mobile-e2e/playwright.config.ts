@@ -36,5 +36,11 @@ export default defineConfig({
       timeout: 300_000,
       use: { deviceScaleFactor: Number(process.env.SCREENSHOT_SCALE ?? 1) },
     },
+    {
+      name: 'bench',
+      testDir: 'bench',
+      testMatch: '*.bench.ts',
+      timeout: 900_000,
+    },
   ],
 });
