@@ -1,5 +1,3 @@
-import { setUpTests } from 'react-native-reanimated';
-
 jest.mock('react-native-worklets', () => ({
   ...jest.requireActual('react-native-worklets'),
   getUIRuntimeHolder: () => ({}),
@@ -11,8 +9,6 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default
 );
-
-setUpTests();
 
 // Reanimated stops an unmounted view's animations on the next frame, which
 // must not come after Jest has torn the environment down.
