@@ -1,3 +1,5 @@
+import { cleanup } from '@testing-library/react-native/pure';
+
 jest.mock('react-native-worklets', () => ({
   ...jest.requireActual('react-native-worklets'),
   getUIRuntimeHolder: () => ({}),
@@ -9,6 +11,10 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default
 );
+
+// The automatic cleanup first yields to timers, so a list could update outside
+// `act`. This hook runs before it.
+afterEach(cleanup);
 
 // Reanimated stops an unmounted view's animations on the next frame, which
 // must not come after Jest has torn the environment down.

@@ -226,7 +226,7 @@ test('offers another destination to a tile whose own is deleted', async ({
 
   await tapButton(page, 'Home server, No destination');
 
-  await expect(page.getByRole('alert')).toContainText('deleted');
+  await expect(page.getByText(/destination was deleted/)).toBeVisible();
   await expect(
     page.getByRole('radio', { name: 'Office server' })
   ).toBeVisible();

@@ -105,7 +105,7 @@ export function SheetFooter(props: BottomSheetFooterProps) {
   const { footer } = useRequiredContext(SheetPropsContext);
   return (
     <BottomSheetFooter {...props}>
-      <Footer>{footer}</Footer>
+      <Footer hasDivider>{footer}</Footer>
     </BottomSheetFooter>
   );
 }

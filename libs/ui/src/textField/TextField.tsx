@@ -80,6 +80,7 @@ export function TextField({
         {characterLimit !== undefined && (
           <Text
             variant="detail"
+            maxFontSizeMultiplier={1.3}
             color={characterCount > characterLimit ? 'error' : 'textMuted'}
           >
             {characterCount}/{characterLimit}
