@@ -9,7 +9,6 @@ import {
 } from '@tiledrop/dev/scripts/goPrograms';
 import { stopProcess } from '@tiledrop/dev/scripts/processes';
 import getPort from 'get-port';
-import { randomBytes } from 'node:crypto';
 import { mkdtemp, open, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';

@@ -56,7 +56,7 @@ export type { ColorName, Tone } from './theme/colors';
 export { fontAssets } from './theme/fonts';
 export { motion, sizes } from './theme/metrics';
 export { tileColors } from './theme/palette';
-export { useTheme, type Theme } from './theme/theme';
+export { useTheme } from './theme/theme';
 export { Thumbnail } from './thumbnail/Thumbnail';
 export { ThumbnailStack } from './thumbnail/ThumbnailStack';
 export { ActionIcon } from './tile/ActionIcon';
