@@ -8,14 +8,14 @@ import { getItemName, sumItemBytes } from '../../models/itemKind';
 
 const MAX_THUMBNAIL_COUNT = 3;
 const MAX_THUMBNAIL_SIZE = 72;
+const LANDSCAPE_THUMBNAIL_SIZE = 48;
 const THUMBNAIL_WIDTH_RATIO = 0.18;
 
 export function SharedItemsPreview({ items }: { items: readonly InputItem[] }) {
-  const { width } = useWindowDimensions();
-  const size = Math.min(
-    MAX_THUMBNAIL_SIZE,
-    Math.round(width * THUMBNAIL_WIDTH_RATIO)
-  );
+  const { width, height } = useWindowDimensions();
+  const maxSize =
+    width > height ? LANDSCAPE_THUMBNAIL_SIZE : MAX_THUMBNAIL_SIZE;
+  const size = Math.min(maxSize, Math.round(width * THUMBNAIL_WIDTH_RATIO));
   const thumbnailCount = useIsLargeText() ? 1 : MAX_THUMBNAIL_COUNT;
   const onlyItem = items.length === 1 ? items[0] : undefined;
   const totalBytes = sumItemBytes(items);
