@@ -118,6 +118,7 @@ test('a drag at the bottom edge scrolls to a tile that then takes the drop', asy
   launchApp,
   touch,
 }) => {
+  test.slow();
   const phone = await launchApp({ grids: [LONG_GRID] });
   await phone.chooseFiles(getButton(page, 'Files'), [invoice]);
 

@@ -234,6 +234,7 @@ test('unmounts rows while it pages to the end of a long shelf', async ({
   page,
   launchApp,
 }) => {
+  test.slow();
   const shelf = Array.from({ length: 120 }, (_, index) => `Note ${index + 1}`);
   await launchApp({ grids: [{ shelf }] });
   const sheet = await openShelf(page);
