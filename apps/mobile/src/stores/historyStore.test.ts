@@ -73,7 +73,7 @@ test('keeps a link deletable when the server cannot be reached', async () => {
     taskCount: 2,
     deletableCount: 1,
     deletableTaskCount: 1,
-    retryableTaskCount: 0,
+    retryableItemCount: 0,
   });
 });
 

@@ -12,8 +12,8 @@ export interface ClearSummary {
   deletableCount: number;
   /** Counts the tasks that made those links and images. */
   deletableTaskCount: number;
-  /** Counts the failed tasks that still hold items for a retry. */
-  retryableTaskCount: number;
+  /** Counts the items that failed tasks hold for a retry. */
+  retryableItemCount: number;
 }
 
 function listReleases(
@@ -99,8 +99,7 @@ export function createTaskHistory(dependencies: ActionDependencies) {
         taskCount: taskIds.length,
         deletableCount: itemIds.size,
         deletableTaskCount: new Set(resources.map(({ taskId }) => taskId)).size,
-        retryableTaskCount: new Set(retryableItems.map(({ taskId }) => taskId))
-          .size,
+        retryableItemCount: retryableItems.length,
       };
     },
 

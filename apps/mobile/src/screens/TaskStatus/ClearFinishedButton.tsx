@@ -17,20 +17,20 @@ export function ClearFinishedButton() {
   const {
     deletableCount = 0,
     deletableTaskCount = 0,
-    retryableTaskCount = 0,
+    retryableItemCount = 0,
     taskCount = 0,
   } = summary ?? {};
   const canKeepDeletable = deletableCount > 0 && taskCount > deletableTaskCount;
   const keepDeletable = canKeepDeletable && isKeepChecked;
   const consequences = [
-    retryableTaskCount > 0 &&
-      t('tasks.clear.retryable', { count: retryableTaskCount }),
+    retryableItemCount > 0 &&
+      t('tasks.clear.retryable', { count: retryableItemCount }),
     deletableCount > 0 && t('tasks.clear.deletable', { count: deletableCount }),
   ];
 
   async function requestClear() {
     const loadedSummary = await history.getState().getClearSummary();
-    if (loadedSummary.deletableCount + loadedSummary.retryableTaskCount > 0) {
+    if (loadedSummary.deletableCount + loadedSummary.retryableItemCount > 0) {
       setSummary(loadedSummary);
     } else {
       await history.getState().clearEndedTasks({ keepDeletable: true });

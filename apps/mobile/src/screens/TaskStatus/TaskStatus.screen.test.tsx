@@ -98,7 +98,9 @@ test('asks before clearing a task that can be retried', async () => {
 
   await fireEvent.press(screen.getByText('Clear finished'));
 
-  expect(await screen.findByText(/can’t retry it/)).toBeOnTheScreen();
+  expect(
+    await screen.findByText(/^1 item .* can’t be retried/)
+  ).toBeOnTheScreen();
 });
 
 test('says that an upload waits for a connection', async () => {
