@@ -51,6 +51,21 @@ test.each([
   }
 );
 
+test.each(['', 'Private notes'])(
+  'refuses a .jpg file with content %j before uploading it',
+  async (content) => {
+    const app = await createConnectedApp();
+
+    const { failure } = await hostFile(
+      app,
+      app.files.addFile({ name: 'a.jpg', content })
+    );
+
+    expect(failure).toEqual({ code: 'imageDamaged' });
+    expect(app.server.requests).toEqual([]);
+  }
+);
+
 test('mentions a skipped file beside the copied link', async () => {
   const { files, notices, addPhoto, addTile, runTask } =
     await createConnectedApp();

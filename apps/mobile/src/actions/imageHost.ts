@@ -52,10 +52,10 @@ export const imageHost: Action<'imageHost'> = {
   async runItem(_step, item, context) {
     const file = getInputFile(item);
     const mimeType = await detectImageType(context.services.files, file.uri);
-    if (HOSTED_TYPES.has(mimeType ?? file.mimeType)) {
+    if (mimeType && HOSTED_TYPES.has(mimeType)) {
       return uploadImage(file, item, context);
     }
-    // Browsers cannot show HEIC or TIFF.
+    // Browsers cannot show HEIC or TIFF. Decoding also reports a damaged file.
     return context.imageProcessor.withEncodedImage(
       file,
       { format: 'jpeg', quality: DEFAULT_QUALITY, signal: context.signal },
