@@ -5,6 +5,7 @@ import { Gallery } from '../gallery/Gallery';
 import { startApp } from './startApp';
 import { applyFontScale } from './system/applyFontScale';
 import { emulateLayoutEvents } from './system/emulateLayoutEvents';
+import { emulateListScheduling } from './system/emulateListScheduling';
 import { emulatePressCancellation } from './system/emulatePressCancellation';
 import { emulateTouchScrolling } from './system/emulateTouchScrolling';
 
@@ -26,6 +27,7 @@ const isDesktopWindow = matchMedia(
 
 applyFontScale(Number(parameters.get('fontScale') ?? 1));
 emulateLayoutEvents();
+emulateListScheduling();
 emulatePressCancellation();
 emulateTouchScrolling();
 

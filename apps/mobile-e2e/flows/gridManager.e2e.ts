@@ -59,8 +59,14 @@ test('reorders grids by dragging', async ({ page, launchApp, touch }) => {
   const phone = await launchApp({ grids });
   await openSettings(page, 'Manage grids');
   const handles = page.getByTestId('grid-drag-handle');
+  // The list takes drags once it has measured and positioned its rows.
+  await page
+    .locator('[style*="position: absolute"]')
+    .filter({ has: handles, hasText: 'Study', hasNotText: 'Work' })
+    .first()
+    .waitFor();
 
-  await touch.drag(handles.nth(2), handles.first());
+  await touch.drag(handles.nth(2), handles.first(), { isLongPress: true });
 
   await expect
     .poll(() => listGridNames(phone))

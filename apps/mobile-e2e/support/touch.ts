@@ -1,4 +1,4 @@
-import type { Locator, Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 interface Point {
   x: number;
@@ -32,6 +32,19 @@ async function resolvePoint(target: Target): Promise<Point> {
   });
 }
 
+/** Waits for a sheet that is closing, which absorbs touches on `target`. */
+async function waitUntilUncovered(target: Target): Promise<void> {
+  if ('x' in target) return;
+  const isUncovered = () =>
+    target.evaluate((element) => {
+      const { x, y, width, height } = element.getBoundingClientRect();
+      return element.contains(
+        document.elementFromPoint(x + width / 2, y + height / 2)
+      );
+    });
+  await expect.poll(isUncovered, `${target} receives touches`).toBe(true);
+}
+
 /** Creates one finger. Playwright's own touchscreen can only tap. */
 export async function createTouch(page: Page) {
   const session = await page.context().newCDPSession(page);
@@ -46,6 +59,7 @@ export async function createTouch(page: Page) {
   }
 
   async function pressDown(target: Target, { isLongPress = false } = {}) {
+    await waitUntilUncovered(target);
     position = await resolvePoint(target);
     await dispatchTouch('touchStart');
     if (isLongPress) {
