@@ -8,6 +8,9 @@ import {
   prepareDrop,
 } from './scenarioSetup';
 
+// A file's content is its stem, and the image host checks its signature.
+const GIF_SIGNATURE = 'GIF89a';
+
 export interface Scenario {
   name: string;
   /** Sets the phone up without faults, and returns what the user then does. */
@@ -103,10 +106,14 @@ export const SCENARIOS: Scenario[] = [
           { type: 'imageHost' },
           { type: 'shortenUrl' },
         ],
-        [await addShelfFile(phone, 'a.jpg')]
+        [await addShelfFile(phone, `${GIF_SIGNATURE}.gif`)]
       ),
     taskCount: 1,
-    expected: ['shelf: a', 'server: a as jpeg', 'server: short link'],
+    expected: [
+      `shelf: ${GIF_SIGNATURE}`,
+      `server: ${GIF_SIGNATURE} as png`,
+      'server: short link',
+    ],
   },
   {
     name: 'chain that moves, zips and copies',
@@ -174,11 +181,11 @@ export const SCENARIOS: Scenario[] = [
   {
     name: 'deletion of a hosted image and of the history',
     async prepare(phone) {
-      for (const name of ['a.jpg', 'b.jpg']) {
+      for (const suffix of ['a', 'b']) {
         await prepareDrop(
           phone,
           [{ type: 'imageHost' }],
-          [addFile(phone, `cache/${name}`)]
+          [addFile(phone, `cache/${GIF_SIGNATURE}_${suffix}.gif`)]
         )();
         await phone.runUntilIdle();
       }
@@ -190,7 +197,7 @@ export const SCENARIOS: Scenario[] = [
     },
     taskCount: 0,
     isRepeatable: true,
-    expected: ['server: a'],
+    expected: [`server: ${GIF_SIGNATURE}_a`],
   },
   {
     name: 'creation and deletion of a destination',
