@@ -12,10 +12,11 @@ export const INTERFERENCES = {
     discards: 'tasks',
     run: ({ runtime }) => runtime.queue.cancelAllTasks(),
   },
+  // Clearing a deletable task would give up a token that a scenario still needs.
   clearHistory: {
     discards: 'tasks',
     run: ({ runtime }) =>
-      runtime.history.clearEndedTasks({ keepDeletable: false }),
+      runtime.history.clearEndedTasks({ keepDeletable: true }),
   },
   deleteGrid: {
     discards: 'shelf',
