@@ -72,9 +72,10 @@ async function assertInvariants(
       .filter((task) => !hasLostOnlyUnretainedInput(task))
   );
 
-  // A kill can come between a failure and its message.
+  // A kill can come between a failure and its message. An earlier kill can
+  // cause that failure, by ending a grant that was not yet persisted.
   const mayHideError =
-    new Set(faults.map(({ kind }) => kind === 'kill')).size > 1;
+    faults.length > 1 && faults.some(({ kind }) => kind === 'kill');
   const looksFinished =
     taskCount > 0
       ? tasks.length === taskCount && unfinishedTasks.length === 0
